@@ -1,0 +1,8 @@
+export const ROUTES = {
+  tabs: 'tabs',
+  customers: 'customers',
+  export: 'export',
+  backup: 'backup',
+  detail: 'detail',
+  editor: 'editor',
+};
