@@ -1,0 +1,35 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
+
+const DATABASE = 'customer-record-keeper';
+
+// Long enough for a page that is being reloaded to let go.
+const LOCK_WAIT_MS = 1500;
+
+// Two tabs would overwrite each other, so one holds the lock until it closes.
+const lock = () =>
+  new Promise((resolve, reject) => {
+    navigator.locks
+      .request(DATABASE, { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, () => {
+        resolve();
+        return new Promise(() => {});
+      })
+      .catch(cause =>
+        reject(
+          Object.assign(new Error('In use', { cause }), { problem: 'inUse' }),
+        ),
+      );
+  });
+
+// IndexedDB, because localStorage ends at about 5 million characters.
+const store = lock().then(() => {
+  // Asks the browser not to evict the notebook when space runs low.
+  navigator.storage.persist();
+  return createStore(DATABASE, 'notebook');
+});
+
+export const storage = {
+  getItem: async key => (await get(key, await store)) ?? null,
+  setItem: async (key, value) => set(key, value, await store),
+  removeItem: async key => del(key, await store),
+  getAllKeys: async () => keys(await store),
+};
