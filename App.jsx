@@ -1,0 +1,34 @@
+import { useFonts } from 'expo-font';
+import { StatusBar, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from './src/components/ToastHost';
+import { AppNavigator } from './src/navigation/AppNavigator';
+import { NotebookProvider } from './src/notebook/NotebookProvider';
+import { MAX_WIDTH } from './src/theme/metrics';
+import { usePalette } from './src/theme/palette';
+import { themedStyles } from './src/theme/themedStyles';
+import { FONT_FILES } from './src/theme/type';
+
+export default function App() {
+  const styles = useStyles();
+  const { isDark } = usePalette();
+  // The system font will do if ours fails to load.
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+
+  return (
+    <NotebookProvider>
+      <SafeAreaProvider style={styles.window}>
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+        <View role="main" style={styles.column}>
+          {(hasFonts || fontError) && <AppNavigator />}
+          <ToastHost />
+        </View>
+      </SafeAreaProvider>
+    </NotebookProvider>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  window: { backgroundColor: palette.page },
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTH },
+}));

@@ -1,0 +1,68 @@
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import App from '../../App';
+import { openNotebook, storedRecords } from './notebooks';
+import { phone } from './phone';
+
+const PATIENCE = { timeout: 20_000 };
+
+export const eventually = check => waitFor(check, PATIENCE);
+export const findText = text => screen.findByText(text, {}, PATIENCE);
+export const button = name => screen.getByRole('button', { name });
+export const field = name => screen.getByLabelText(name);
+export const press = name => fireEvent.press(button(name));
+export const type = (name, text) => fireEvent.changeText(field(name), text);
+export const choose = name =>
+  fireEvent.press(screen.getByRole('radio', { name }));
+export const openTab = name =>
+  fireEvent.press(screen.getByRole('tab', { name }));
+export const confirm = () =>
+  fireEvent.press(screen.getByTestId('dialog-confirm'));
+export const decline = () =>
+  fireEvent.press(screen.getByTestId('dialog-cancel'));
+export const cards = () => screen.queryAllByTestId('customer-card');
+export const stored = () => storedRecords(phone.storage);
+
+const textOf = node =>
+  typeof node === 'string' ? node : node.children.map(textOf).join('');
+
+export const cardNames = () =>
+  screen.queryAllByTestId('customer-name').map(textOf);
+
+export const expectCount = text =>
+  eventually(() =>
+    expect(screen.getByTestId('result-count')).toHaveTextContent(text),
+  );
+
+/** Opens the app, first storing `records` if any are given. */
+export async function launch(records) {
+  if (records) {
+    await (await openNotebook(phone.storage)).replaceAll(records);
+  }
+  await render(<App />);
+  await eventually(() => {
+    screen.getByRole('tab', { name: 'Customers' });
+    expect(screen.queryByLabelText('Opening your customers')).toBeNull();
+  });
+}
+
+export async function restart() {
+  await screen.unmount();
+  await launch();
+}
+
+export async function searchFor(query, count) {
+  await type('Search customers', query);
+  await expectCount(count);
+}
+
+export async function save() {
+  await press('Save');
+  await eventually(() =>
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull(),
+  );
+}

@@ -1,0 +1,26 @@
+import { BackHandler } from 'react-native';
+import { phone, resetPhone } from './phone';
+
+jest.mock('expo-crypto', () => ({
+  randomUUID: require('node:crypto').randomUUID,
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('../../src/device/storage', () => ({
+  get storage() {
+    return require('./phone').phone.storage;
+  },
+}));
+
+beforeEach(() => {
+  resetPhone();
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_, handler) => {
+      phone.pressBack = handler;
+      return { remove() {} };
+    });
+});
+afterEach(() => jest.restoreAllMocks());

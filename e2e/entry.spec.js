@@ -1,0 +1,129 @@
+import { expect, test } from '@playwright/test';
+import { customer, seededCustomers } from '../__tests__/support/customers';
+import { controlsOf, launch } from './support/app';
+
+test('a customer is + and Save, with the keyboard doing the rest', async ({
+  page,
+}) => {
+  const app = await launch(page);
+  await app.press('Add customer');
+  await expect(app.field('Name')).toBeFocused();
+  await page.keyboard.type('Min Park\n010-1234-5678\nkakao\nperm\nagain');
+  await expect(app.field('Consultation details')).toHaveValue('perm\nagain');
+  await app.button('Save').dblclick();
+  await expect(app.names).toHaveText(['Min Park']);
+});
+
+test('Korean composes in a note, and the list holds steady mid-word', async ({
+  page,
+}) => {
+  const app = await launch(page, [customer({ name: '이수진' }), customer()]);
+  const ime = await page.context().newCDPSession(page);
+  const compose = text =>
+    ime.send('Input.imeSetComposition', {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
+  const commit = text => ime.send('Input.insertText', { text });
+
+  await app.field('Search customers').focus();
+  for (const [text, count] of [
+    ['ㅇ', '1 close match'],
+    ['이', '1 of 2'],
+    ['잇', '1 close match'],
+  ]) {
+    await compose(text);
+    await expect(app.count).toHaveText(count);
+  }
+  await commit('이');
+
+  await app.press('Add customer');
+  await app.field('Consultation details').focus();
+  for (const steps of ['ㅇ여염', 'ㅅ새색']) {
+    for (const step of steps) {
+      await compose(step);
+    }
+    await commit(steps.at(-1));
+  }
+  await expect(app.field('Consultation details')).toHaveValue('염색');
+});
+
+test('with a keyboard’s room gone, Save and the note stay in view', async ({
+  page,
+}) => {
+  const app = await launch(page);
+  await app.press('Add customer');
+  await app.field('Comment').focus();
+  await page.setViewportSize({ width: 320, height: 300 });
+  await page.keyboard.type('line\n'.repeat(12));
+  await expect(app.field('Comment')).toBeInViewport({ ratio: 1 });
+  await expect(app.button('Save')).toBeInViewport({ ratio: 1 });
+});
+
+test('a toast lets taps through', async ({ page }) => {
+  const app = await launch(page);
+  await app.add({ Name: 'Kim' });
+  await expect(app.text('Saved')).toBeInViewport();
+  const box = await app.field('Search customers').boundingBox();
+  await page.mouse.click(box.x + 40, box.y + box.height / 2);
+  await expect(app.field('Search customers')).toBeFocused();
+});
+
+test('among 10,000, each new card is in view and survives a restart', async ({
+  page,
+}) => {
+  const app = await launch(page, seededCustomers(10_000));
+  for (const [sort, name] of [
+    ['Oldest', 'Last of all'],
+    ['Name A→Z', '마동석'],
+    ['Newest', 'First of all'],
+  ]) {
+    await app.openTab('Customers');
+    await app.radio(sort).click();
+    await expect(app.radio(sort)).toBeChecked();
+    await app.search('예약');
+    await expect(app.count).toContainText(' of ');
+    await app.add({ Name: name });
+    await expect(app.text(name)).toBeInViewport({ ratio: 1 });
+    await expect(app.field('Search customers')).toHaveValue('');
+    expect(await app.cards.count()).toBeLessThan(80);
+  }
+  await page.reload();
+  await expect(app.count).toHaveText('10003 customers');
+});
+
+test('the list keeps its place behind a customer’s page', async ({ page }) => {
+  const records = Array.from({ length: 200 }, (_, index) =>
+    customer({ name: `Guest ${index}` }),
+  );
+  const app = await launch(page, records);
+  await app.cards.first().hover();
+  await page.mouse.wheel(0, 100_000);
+  await app.text('Guest 0').click();
+  await app.press('Back');
+  await expect(app.text('Guest 0')).toBeInViewport();
+});
+
+test('reloading a changed form asks first', async ({ page }) => {
+  const app = await launch(page);
+  await app.press('Add customer');
+  await app.field('Name').pressSequentially('Kim');
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => setTimeout(() => location.reload()));
+  await (await asked).dismiss();
+  await expect(app.field('Name')).toHaveValue('Kim');
+});
+
+test('a second tab is kept out of the notebook', async ({ page, context }) => {
+  await launch(page, [customer()]);
+  const second = await context.newPage();
+  await second.goto('/');
+  const app = controlsOf(second);
+  await expect(
+    app.text('Your customers are open in another tab'),
+  ).toBeVisible();
+  await page.close();
+  await second.reload();
+  await expect(app.count).toHaveText('1 customer');
+});

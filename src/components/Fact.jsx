@@ -1,0 +1,17 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+
+/** A label above a read-only value. */
+export function Fact({ label, value, children }) {
+  return (
+    <View style={styles.fact}>
+      <AppText variant="label" tone="softInk">
+        {label}
+      </AppText>
+      {value ? <AppText selectable>{value}</AppText> : null}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fact: { gap: 2 } });

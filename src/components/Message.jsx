@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+/** A card of centred text, with any buttons below: an empty state or a question. */
+export function Message({ title, detail, isAlert = false, children }) {
+  return (
+    <Card style={styles.card}>
+      <View role={isAlert ? 'alert' : undefined} style={styles.words}>
+        <AppText
+          variant="strong"
+          tone={isAlert ? 'danger' : 'ink'}
+          style={styles.centred}
+        >
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText variant="small" tone="softInk" style={styles.centred}>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  words: { gap: 8, paddingVertical: 12, paddingHorizontal: 4 },
+  centred: { textAlign: 'center' },
+});

@@ -1,0 +1,80 @@
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { GUTTER } from '../../../theme/metrics';
+import { CARD_GAP, useCardLayout } from '../hooks/useCardLayout';
+import { useKeptScroll } from '../hooks/useKeptScroll';
+import { ADD_BUTTON_CLEARANCE } from './AddButton';
+import { CustomerCard } from './CustomerCard';
+
+const keyOf = entry => entry.record.id;
+
+/**
+ * The virtualised cards. It returns to its top when `viewKey` changes, and its
+ * ref has `showCard(index)`.
+ */
+export function CustomerList({ ref, results, viewKey, header, empty, onOpen }) {
+  const list = useRef(null);
+  const layout = useCardLayout();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const stride = layout.height + CARD_GAP;
+
+  const scrollTo = useCallback(
+    offset => list.current.scrollToOffset({ offset, animated: false }),
+    [],
+  );
+
+  const keptScroll = useKeptScroll(scrollTo);
+  useScrollToTop(list);
+  useEffect(() => scrollTo(0), [viewKey, scrollTo]);
+  useImperativeHandle(ref, () => ({
+    // With the card before it in view too, so its place in the order is clear.
+    showCard: index =>
+      scrollTo(index < 1 ? 0 : headerHeight + (index - 0.5) * stride),
+  }));
+
+  // In a browser, a screen that is covered measures 0.
+  const measureHeader = ({ nativeEvent }) =>
+    setHeaderHeight(previous => nativeEvent.layout.height || previous);
+
+  return (
+    <FlatList
+      ref={list}
+      testID="customer-list"
+      data={results.entries}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => (
+        <CustomerCard
+          record={item.record}
+          marks={results.marks}
+          layout={layout}
+          onOpen={onOpen}
+        />
+      )}
+      getItemLayout={(_, index) => ({
+        index,
+        length: stride,
+        offset: headerHeight + index * stride,
+      })}
+      ListHeaderComponent={<View onLayout={measureHeader}>{header}</View>}
+      ListEmptyComponent={empty}
+      initialNumToRender={8}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...keptScroll}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingBottom: ADD_BUTTON_CLEARANCE },
+});

@@ -1,0 +1,22 @@
+import { FIELD_LIMITS } from '../../notebook/customer';
+import { cleanPhone, isPhoneShaped } from '../../notebook/phone';
+import { search } from '../../notebook/search/search';
+
+/**
+ * What a new customer starts with after a search that matched nobody. A close
+ * match does not count: 이수지 is a new customer even if 이수진 is listed.
+ */
+export function draftFromQuery(entries, query) {
+  const results = search(entries, query);
+  const hasMatch = results.entries.length > 0 && !results.isClose;
+  const isInitials = /[ㄱ-ㅣ]/.test(query);
+  if (!results.isSearch || hasMatch || isInitials) {
+    return {};
+  }
+  const number = cleanPhone(query);
+  if (isPhoneShaped(number)) {
+    const phone = number.replace(/[(). ]+/g, ' ').trim();
+    return { phone: phone.slice(0, FIELD_LIMITS.phone) };
+  }
+  return { name: query.trim().normalize('NFC').slice(0, FIELD_LIMITS.name) };
+}

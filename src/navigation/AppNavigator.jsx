@@ -1,0 +1,51 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { ROUTES } from '../constants/routes';
+import { CustomerDetailScreen } from '../features/customers/screens/CustomerDetailScreen';
+import { CustomerEditorScreen } from '../features/customers/screens/CustomerEditorScreen';
+import { CustomerListScreen } from '../features/customers/screens/CustomerListScreen';
+import { usePalette } from '../theme/palette';
+import { TabBar } from './TabBar';
+
+// Already so on phones. In a browser it takes hidden tabs out of the tab order.
+enableScreens();
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const OWN_HEADERS = { headerShown: false };
+
+const renderTabBar = props => <TabBar {...props} />;
+
+function Tabs() {
+  return (
+    <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={renderTabBar}>
+      <Tab.Screen name={ROUTES.customers} component={CustomerListScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function AppNavigator() {
+  const palette = usePalette();
+  const theme = useMemo(() => {
+    const base = palette.isDark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: palette.page } };
+  }, [palette]);
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={OWN_HEADERS}>
+        <Stack.Screen name={ROUTES.tabs} component={Tabs} />
+        <Stack.Screen name={ROUTES.detail} component={CustomerDetailScreen} />
+        <Stack.Screen name={ROUTES.editor} component={CustomerEditorScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,11 @@
+/** The side padding of a screen. */
+export const GUTTER = 18;
+
+/** The smallest touch target. */
+export const TOUCH = 44;
+
+/** The height of a header row at the standard text size. */
+export const HEADER_HEIGHT = 60;
+
+/** The widest that the app grows on a tablet or in a desktop browser. */
+export const MAX_WIDTH = 640;
