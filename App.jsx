@@ -1,7 +1,9 @@
 import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
 import { StatusBar, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './src/components/ToastHost';
+import { clearFiles } from './src/device/fileWriter';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { NotebookProvider } from './src/notebook/NotebookProvider';
 import { MAX_WIDTH } from './src/theme/metrics';
@@ -14,6 +16,12 @@ export default function App() {
   const { isDark } = usePalette();
   // The system font will do if ours fails to load.
   const [hasFonts, fontError] = useFonts(FONT_FILES);
+
+  // Exports and backups hold personal data. They are not deleted once shared,
+  // because the receiving app may still be reading them.
+  useEffect(() => {
+    clearFiles().catch(console.warn);
+  }, []);
 
   return (
     <NotebookProvider>

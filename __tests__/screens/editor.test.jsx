@@ -2,10 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import cases from '../fixtures/cases.json';
 import {
-  button,
   cardNames,
   confirm,
   decline,
+  doubleTap,
   expectCount,
   field,
   findText,
@@ -118,11 +118,7 @@ describe('leaving', () => {
 test('a double tap on Save stores one record, in one write', async () => {
   await openNewForm();
   await type('Name', 'Kim');
-  const { onClick } = button('Save').props;
-  await act(() => {
-    onClick({});
-    onClick({});
-  });
+  await doubleTap('Save');
   await expectCount('1 customer');
   expect(phone.storage.writes.map(write => write.key)).toEqual([
     'customers',

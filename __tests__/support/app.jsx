@@ -1,4 +1,5 @@
 import {
+  act,
   fireEvent,
   render,
   screen,
@@ -65,4 +66,19 @@ export async function save() {
   await eventually(() =>
     expect(screen.queryByRole('button', { name: 'Save' })).toBeNull(),
   );
+}
+
+/** Presses a button and waits for its work to end. */
+export async function pressAndWait(name) {
+  await press(name);
+  await eventually(() => expect(button(name)).not.toBeBusy());
+}
+
+/** Two taps that both land before the screen is drawn again. */
+export function doubleTap(name) {
+  const { onClick } = button(name).props;
+  return act(() => {
+    onClick({});
+    onClick({});
+  });
 }

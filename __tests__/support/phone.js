@@ -1,8 +1,44 @@
 import { createMemoryStorage } from './memoryStorage';
 
-/** The stand-ins behind src/device. `resetPhone` makes it a fresh install. */
+/** The state behind the stand-ins for src/device. */
 export const phone = {};
 
+/** Makes it a fresh install on an iPhone. */
 export function resetPhone() {
-  phone.storage = createMemoryStorage();
+  Object.assign(phone, {
+    storage: createMemoryStorage(),
+    isAndroid: false,
+    /** Bytes by URI. */
+    files: new Map(),
+    beforeFileWrite: () => {},
+    /** What was handed over: `{ via, name, type, bytes }`. */
+    handedOver: [],
+    /** 'done', 'cancelled', 'failed', or a promise of one. */
+    shareOutcome: 'done',
+  });
 }
+
+export const fileWriter = {
+  async writeFile(name, bytes) {
+    await phone.beforeFileWrite();
+    const uri = `file:///cache/${phone.files.size}/${name}`;
+    phone.files.set(uri, bytes);
+    return uri;
+  },
+  clearFiles: async () => phone.files.clear(),
+};
+
+const handOverVia = via => async file => {
+  phone.handedOver.push({ ...file, via, bytes: phone.files.get(file.uri) });
+  const outcome = await phone.shareOutcome;
+  if (outcome === 'failed') {
+    throw new Error('The sheet could not open');
+  }
+  return outcome;
+};
+
+export const shareSheet = {
+  shareFile: handOverVia('sheet'),
+  saveToFiles: handOverVia('files'),
+  needsSaveToFiles: () => phone.isAndroid,
+};

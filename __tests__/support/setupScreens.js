@@ -14,6 +14,9 @@ jest.mock('../../src/device/storage', () => ({
   },
 }));
 
+jest.mock('../../src/device/fileWriter', () => require('./phone').fileWriter);
+jest.mock('../../src/device/shareSheet', () => require('./phone').shareSheet);
+
 beforeEach(() => {
   resetPhone();
   jest

@@ -6,15 +6,12 @@ import { useRef } from 'react';
  */
 export function useOneAtATime() {
   const isRunning = useRef(false);
-  return async task => {
-    if (isRunning.current) {
-      return;
-    }
-    isRunning.current = true;
-    try {
-      await task();
-    } finally {
-      isRunning.current = false;
+  return task => {
+    if (!isRunning.current) {
+      isRunning.current = true;
+      task().finally(() => {
+        isRunning.current = false;
+      });
     }
   };
 }

@@ -6,16 +6,16 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { ROUTES } from '../constants/routes';
 import { CustomerDetailScreen } from '../features/customers/screens/CustomerDetailScreen';
 import { CustomerEditorScreen } from '../features/customers/screens/CustomerEditorScreen';
 import { CustomerListScreen } from '../features/customers/screens/CustomerListScreen';
+import { ExportScreen } from '../features/export/screens/ExportScreen';
 import { usePalette } from '../theme/palette';
+import { detachScreens } from './detachScreens';
 import { TabBar } from './TabBar';
 
-// Already so on phones. In a browser it takes hidden tabs out of the tab order.
-enableScreens();
+detachScreens();
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -28,6 +28,7 @@ function Tabs() {
   return (
     <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={renderTabBar}>
       <Tab.Screen name={ROUTES.customers} component={CustomerListScreen} />
+      <Tab.Screen name={ROUTES.export} component={ExportScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,0 +1,158 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  button,
+  choose,
+  doubleTap,
+  eventually,
+  findText,
+  launch,
+  openTab,
+  press,
+  pressAndWait,
+  restart,
+  searchFor,
+} from '../support/app';
+import { customer } from '../support/customers';
+import { phone } from '../support/phone';
+import { readWorkbook } from '../support/workbooks';
+
+const records = [
+  customer({ name: 'Bo', consultation: 'perm', phone: '010-1' }),
+  customer({ name: 'Al', consultation: 'trim' }),
+  customer({ name: 'Cy', consultation: 'perm again' }),
+];
+
+async function openExport(query, count) {
+  await launch(records);
+  if (query) {
+    await searchFor(query, count);
+  }
+  await openTab('Export');
+}
+
+const lastExport = () => readWorkbook(phone.handedOver.at(-1).bytes);
+const exportedNames = async () =>
+  (await lastExport()).rows.slice(1).map(row => row[2]);
+
+test('check 8: Excel export', async () => {
+  await openExport();
+  expect(screen.getByText('3 customers')).toBeVisible();
+  expect(screen.getByText('Take care when sharing')).toBeVisible();
+  await pressAndWait('Export');
+
+  const { sheet, rows } = await lastExport();
+  expect(phone.handedOver).toMatchObject([
+    {
+      via: 'sheet',
+      name: expect.stringMatching(/^customers_\d{8}_\d{4}\.xlsx$/),
+      type: { UTI: 'org.openxmlformats.spreadsheetml.sheet' },
+    },
+  ]);
+  expect(rows).toEqual([
+    ['No.', 'Created', 'Name', 'Phone', 'Contact', 'Consultation', 'Comment'],
+    [1, expect.any(Date), 'Cy', null, null, 'perm again', null],
+    [2, expect.any(Date), 'Al', null, null, 'trim', null],
+    [3, expect.any(Date), 'Bo', '010-1', null, 'perm', null],
+  ]);
+  expect(sheet.pageSetup).toMatchObject({
+    paperSize: 9,
+    orientation: 'portrait',
+    fitToPage: true,
+    fitToWidth: 1,
+  });
+});
+
+test('check 9: export disabled when empty', async () => {
+  await launch();
+  await openTab('Export');
+  expect(button('Export')).toBeDisabled();
+  expect(screen.getByText('Nothing to export')).toBeVisible();
+});
+
+test('rows follow the list’s sort, and the screen says which', async () => {
+  await launch(records);
+  await choose('Name A→Z');
+  await openTab('Export');
+  await findText('Excel file, A4 portrait, name A→Z');
+  expect(screen.queryByText('Current search results')).toBeNull();
+  await pressAndWait('Export');
+  expect(await exportedNames()).toEqual(['Al', 'Bo', 'Cy']);
+});
+
+test.each([
+  ['perm', '2 of 3', '2 customers', ['Cy', 'Bo']],
+  ['again perm', '1 close match', '1 close match', ['Cy']],
+])('searching %s exports what is listed', async (query, count, said, names) => {
+  await openExport(query, count);
+  expect(screen.getByText(`'${query}' · ${said}`)).toBeVisible();
+  await choose('Current search results');
+  await pressAndWait('Export');
+  expect(await exportedNames()).toEqual(names);
+
+  await choose('All records');
+  await pressAndWait('Export');
+  expect(await exportedNames()).toHaveLength(3);
+});
+
+test('a search with no hits cannot be exported', async () => {
+  await openExport('zzz', '0 of 3');
+  await choose('Current search results');
+  expect(button('Export')).toBeDisabled();
+  expect(screen.getByText('Nothing to export')).toBeVisible();
+});
+
+test('it shows progress, ignores a second tap, and shares only a whole file', async () => {
+  await openExport();
+  let finishWriting;
+  phone.beforeFileWrite = () =>
+    new Promise(resolve => {
+      finishWriting = resolve;
+    });
+  await doubleTap('Export');
+  await eventually(() => expect(finishWriting).toBeDefined());
+  expect(screen.getByText(/^Building the file… \d+%$/)).toBeVisible();
+  expect(button('Export')).toBeBusy();
+  expect(phone.handedOver).toEqual([]);
+
+  await act(() => finishWriting());
+  await eventually(() => expect(button('Export')).not.toBeBusy());
+  expect(phone.handedOver).toHaveLength(1);
+});
+
+test.each(['done', 'cancelled'])('a %s share shows no toast', async outcome => {
+  await openExport();
+  phone.shareOutcome = outcome;
+  await pressAndWait('Export');
+  expect(phone.handedOver).toHaveLength(1);
+  expect(screen.queryByText(/failed|Saved/)).toBeNull();
+});
+
+test.each([
+  ['the disk is full', { beforeFileWrite: () => Promise.reject(new Error()) }],
+  ['the sheet fails', { shareOutcome: 'failed' }],
+])('when %s it says so, and can be tried again', async (_, fault) => {
+  await openExport();
+  Object.assign(phone, fault);
+  await press('Export');
+  await findText('Export failed, try again');
+  expect(button('Export')).toBeEnabled();
+});
+
+test('only Android has Save to Files', async () => {
+  await openExport();
+  expect(screen.queryByText('Save to Files')).toBeNull();
+  phone.isAndroid = true;
+  await restart();
+  await openTab('Export');
+  await press('Save to Files');
+  await findText('Saved to Files');
+  expect(phone.handedOver).toMatchObject([{ via: 'files' }]);
+});
+
+test('an exported file stays until the next launch', async () => {
+  await openExport();
+  await pressAndWait('Export');
+  expect(phone.files.size).toBe(1);
+  await restart();
+  expect(phone.files.size).toBe(0);
+});

@@ -1,0 +1,69 @@
+import { expect, test } from '@playwright/test';
+import { customer, seededCustomers } from '../__tests__/support/customers';
+import { readWorkbook } from '../__tests__/support/workbooks';
+import { readFileSync } from 'node:fs';
+import { launch } from './support/app';
+import { printWorkbook } from './support/printing';
+
+const A4 = '595 × 842';
+const HEADINGS = 'No. Created Name Phone Contact Consultation Comment';
+
+async function exportAll(page, records) {
+  const app = await launch(page, records);
+  await app.openTab('Export');
+  return app.download('Export');
+}
+
+test('check 8: Excel export', async ({ page }, testInfo) => {
+  await page.clock.setSystemTime(new Date('2027-01-06T15:42:00+09:00'));
+  const download = await exportAll(page, [
+    customer({ name: 'Min Park', createdAt: '2025-12-30T08:42:00Z' }),
+    customer({ name: '박서연', phone: '01055550142' }),
+    customer({ name: '=1+1', comment: 'rightmost' }),
+  ]);
+  expect(download.suggestedFilename()).toMatch(
+    /^customers_20270106_154\d\.xlsx$/,
+  );
+  const { rows } = await readWorkbook(readFileSync(await download.path()));
+  expect(rows.map(row => row.length)).toEqual([7, 7, 7, 7]);
+
+  const { sizes, pages } = await printWorkbook(download, testInfo.outputDir);
+  expect(sizes).toEqual([A4]);
+  for (const text of [
+    HEADINGS,
+    '=1+1 rightmost',
+    '박서연 01055550142',
+    '2025-12-30 17:42 Min Park',
+    '3 customers 1 / 1',
+  ]) {
+    expect(pages[0].replace(/\s+/g, ' ')).toContain(text);
+  }
+});
+
+test('check 9: export disabled when empty', async ({ page }) => {
+  const app = await launch(page);
+  await app.openTab('Export');
+  await expect(app.button('Export')).toBeDisabled();
+  await expect(app.text('Nothing to export')).toBeVisible();
+});
+
+test('every page is A4 with the header, and the longest note prints to its end', async ({
+  page,
+}, testInfo) => {
+  const sentence = '두피가 민감해 저자극 약제를 사용했습니다. ';
+  const longest = `${sentence.repeat(250).slice(0, 4992)} 여기가 맨끝말`;
+  const download = await exportAll(page, [
+    ...seededCustomers(60),
+    customer({ consultation: longest, comment: `${'word '.repeat(399)}END` }),
+  ]);
+  const { sizes, pages } = await printWorkbook(download, testInfo.outputDir);
+  expect(pages.length).toBeGreaterThan(5);
+  expect(sizes).toEqual(pages.map(() => A4));
+  for (const text of pages) {
+    expect(text).toContain(HEADINGS);
+  }
+  const printed = pages.join('').replace(/\s/g, '');
+  expect(printed).toContain('여기가맨끝말');
+  expect(printed).toContain('END');
+  expect(printed.split('저자극')).toHaveLength(longest.split('저자극').length);
+});

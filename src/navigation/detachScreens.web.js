@@ -1,0 +1,1 @@
+export { enableScreens as detachScreens } from 'react-native-screens';
