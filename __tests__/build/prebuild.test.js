@@ -1,0 +1,116 @@
+import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { XML } from 'expo/config-plugins';
+
+const ROOT = path.join(__dirname, '../..');
+const STORAGE = 'node_modules/@react-native-async-storage/async-storage';
+
+let project;
+
+const read = file => fs.readFileSync(path.join(project, file), 'utf8');
+const readAndroid = file => XML.parseXMLAsync(read(`android/app/src/${file}`));
+
+// In a copy, because prebuild writes into the project and its package.json.
+beforeAll(() => {
+  project = fs.mkdtempSync(path.join(os.tmpdir(), 'prebuild-'));
+  for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
+    fs.cpSync(path.join(ROOT, name), path.join(project, name), {
+      recursive: true,
+    });
+  }
+  fs.symlinkSync(
+    path.join(ROOT, 'node_modules'),
+    path.join(project, 'node_modules'),
+    'junction',
+  );
+  execFileSync(
+    process.execPath,
+    [path.join(ROOT, 'node_modules/expo/bin/cli'), 'prebuild', '--no-install'],
+    {
+      cwd: project,
+      stdio: 'pipe',
+      env: {
+        ...process.env,
+        CI: '1',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
+    },
+  );
+});
+
+afterAll(() => fs.rmSync(project, { recursive: true }));
+
+test('Android neither backs up nor transfers the data', async () => {
+  const { manifest } = await readAndroid('main/AndroidManifest.xml');
+  expect(manifest.application[0].$).toMatchObject({
+    'android:allowBackup': 'false',
+    'android:dataExtractionRules': '@xml/data_extraction_rules',
+  });
+  const rules = await readAndroid('main/res/xml/data_extraction_rules.xml');
+  for (const section of ['cloud-backup', 'device-transfer']) {
+    expect(
+      rules['data-extraction-rules'][section][0].exclude.map(
+        ({ $ }) => $.domain,
+      ),
+    ).toEqual(expect.arrayContaining(['root', 'file', 'database']));
+  }
+});
+
+test('a release is left with no permission, from the app or its libraries', async () => {
+  const { dependencies } = JSON.parse(read('package.json'));
+  const libraries = [
+    ...Object.keys(dependencies),
+    ...fs
+      .readdirSync(path.join(ROOT, 'node_modules'))
+      .filter(name => name.startsWith('expo-')),
+  ];
+  const manifests = [
+    'android/app/src/main/AndroidManifest.xml',
+    'android/app/src/release/AndroidManifest.xml',
+    ...libraries
+      .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+      .filter(file => fs.existsSync(path.join(project, file))),
+  ];
+  const parsed = await Promise.all(
+    manifests.map(file => XML.parseXMLAsync(read(file))),
+  );
+  const named = isRemoval =>
+    parsed
+      .flatMap(({ manifest }) => manifest?.['uses-permission'] ?? [])
+      .filter(({ $ }) => ($['tools:node'] === 'remove') === isRemoval)
+      .map(({ $ }) => $['android:name']);
+
+  expect(named(false)).toContain('android.permission.INTERNET');
+  expect(named(false).filter(name => !named(true).includes(name))).toEqual([]);
+});
+
+test('the Android database may grow to 1 GB and is never deleted to reopen it', () => {
+  expect(read('android/gradle.properties')).toMatch(
+    /^AsyncStorage_db_size_in_MB=1024$/m,
+  );
+  const [ensureDatabase] = read(
+    `${STORAGE}/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java`,
+  ).match(/boolean ensureDatabase\(\)[^]*?\n {2}}/);
+  expect(ensureDatabase).toContain('getWritableDatabase');
+  expect(ensureDatabase).not.toContain('deleteDatabase');
+});
+
+test('iOS asks for no permission and leaves the data out of iCloud', () => {
+  const plist = read('ios/CustomerRecordKeeper/Info.plist');
+  expect(plist).toContain('<string>Customer Record Keeper</string>');
+  expect(plist).not.toMatch(
+    /UsageDescription|RCTAsyncStorageExcludeFromBackup/,
+  );
+});
+
+test('both phones follow the system’s light or dark setting', () => {
+  expect(read('android/app/src/main/res/values/styles.xml')).toContain(
+    'DayNight',
+  );
+  expect(read('ios/CustomerRecordKeeper/Info.plist')).toMatch(
+    /UIUserInterfaceStyle<\/key>\s*<string>Automatic/,
+  );
+});
