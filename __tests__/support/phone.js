@@ -15,6 +15,8 @@ export function resetPhone() {
     handedOver: [],
     /** 'done', 'cancelled', 'failed', or a promise of one. */
     shareOutcome: 'done',
+    /** What the picker gives: bytes, a whole file, or null for a cancel. */
+    picked: null,
   });
 }
 
@@ -41,4 +43,13 @@ export const shareSheet = {
   shareFile: handOverVia('sheet'),
   saveToFiles: handOverVia('files'),
   needsSaveToFiles: () => phone.isAndroid,
+};
+
+export const filePicker = {
+  pickZip: async () =>
+    phone.picked && {
+      size: phone.picked.size ?? phone.picked.length,
+      read: phone.picked.read ?? (async () => phone.picked),
+      async release() {},
+    },
 };

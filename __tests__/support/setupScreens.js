@@ -16,6 +16,7 @@ jest.mock('../../src/device/storage', () => ({
 
 jest.mock('../../src/device/fileWriter', () => require('./phone').fileWriter);
 jest.mock('../../src/device/shareSheet', () => require('./phone').shareSheet);
+jest.mock('../../src/device/filePicker', () => require('./phone').filePicker);
 
 beforeEach(() => {
   resetPhone();

@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { ROUTES } from '../constants/routes';
+import { BackupScreen } from '../features/backup/screens/BackupScreen';
 import { CustomerDetailScreen } from '../features/customers/screens/CustomerDetailScreen';
 import { CustomerEditorScreen } from '../features/customers/screens/CustomerEditorScreen';
 import { CustomerListScreen } from '../features/customers/screens/CustomerListScreen';
@@ -29,6 +30,7 @@ function Tabs() {
     <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={renderTabBar}>
       <Tab.Screen name={ROUTES.customers} component={CustomerListScreen} />
       <Tab.Screen name={ROUTES.export} component={ExportScreen} />
+      <Tab.Screen name={ROUTES.backup} component={BackupScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,4 +1,4 @@
-import { toTimestamp } from '../constants/dates';
+import { isTimestamp, toTimestamp } from '../constants/dates';
 import { TEXT } from '../constants/text';
 
 /** In UTF-16 units, as a text input's maxLength counts. */
@@ -37,6 +37,30 @@ function findFault(field, value) {
 /** A message for each field that breaks a rule, and null for the others. */
 export const findFaults = fields =>
   mapFields(field => findFault(field, fields[field]));
+
+const UUID_V4 =
+  /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/i;
+
+/**
+ * A record from outside the app, or null if it breaks a rule. Unknown fields
+ * are dropped, and a missing optional field is empty.
+ */
+export function readCustomer(value) {
+  const { id, createdAt, updatedAt } = value ?? {};
+  const fields = mapFields(field => value?.[field] ?? '');
+  const isValid =
+    typeof id === 'string' &&
+    UUID_V4.test(id) &&
+    isTimestamp(createdAt, { needsOffset: true }) &&
+    isTimestamp(updatedAt) &&
+    FIELDS.every(
+      field =>
+        typeof fields[field] === 'string' && !findFault(field, fields[field]),
+    );
+  return isValid
+    ? { id: id.toLowerCase(), ...fields, createdAt, updatedAt }
+    : null;
+}
 
 /** The records with `fields` saved under `id`, in its place or at the end. */
 export function withCustomer(records, id, fields, now) {

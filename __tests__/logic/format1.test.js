@@ -1,0 +1,38 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { readBackup } from '../../src/features/backup/archive/readBackup';
+import customers from '../fixtures/format-1/customers.json';
+import { createMemoryStorage } from '../support/memoryStorage';
+import { openNotebook, recordsOf } from '../support/notebooks';
+
+// What owners have stored. Every later version must open these files unchanged.
+const read = name =>
+  fs.readFileSync(path.join(__dirname, '../fixtures/format-1', name));
+
+const inParts = Array.from({ length: 120 }, (_, index) => ({
+  ...customers[0],
+  id: `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`,
+  name: `고객 ${index}`,
+  consultation: '가'.repeat(5000),
+}));
+
+test.each([
+  ['stored-plain.json.gz', customers],
+  ['stored-parts.json.gz', inParts],
+])('the notebook in %s opens whole', async (name, expected) => {
+  const values = JSON.parse(gunzipSync(read(name)));
+  const notebook = await openNotebook(createMemoryStorage(values));
+  expect(recordsOf(notebook)).toEqual(expected);
+  expect(notebook.getState().settings).toMatchObject({
+    sortOrder: 'name',
+    lastBackupAt: '2026-12-31T09:00:00.000+09:00',
+  });
+});
+
+test.each(['backup.zip', 'backup-by-python.zip'])('%s restores whole', name => {
+  expect(readBackup(read(name))).toMatchObject({
+    incoming: customers,
+    skippedCount: 0,
+  });
+});

@@ -1,0 +1,59 @@
+/** The part of expo-file-system that the app uses, in memory. */
+export const disk = {
+  reset() {
+    Object.assign(disk, {
+      files: new Map(),
+      folders: new Set(),
+      isFull: false,
+    });
+  },
+};
+
+export const Paths = { cache: { uri: 'file:///cache' } };
+
+class Entry {
+  constructor(...parts) {
+    this.uri = parts.map(part => part.uri ?? part).join('/');
+  }
+
+  get exists() {
+    return this.#contents().length > 0;
+  }
+
+  delete() {
+    if (!this.exists) {
+      throw new Error('No such file');
+    }
+    for (const uri of this.#contents()) {
+      disk.files.delete(uri);
+      disk.folders.delete(uri);
+    }
+  }
+
+  #contents() {
+    return [...disk.files.keys(), ...disk.folders].filter(uri =>
+      uri.startsWith(this.uri),
+    );
+  }
+}
+
+export class Directory extends Entry {
+  create() {
+    disk.folders.add(this.uri);
+  }
+}
+
+export class File extends Entry {
+  async write(bytes) {
+    disk.files.set(this.uri, bytes.slice(0, 1));
+    await new Promise(setImmediate);
+    if (disk.isFull) {
+      throw new Error('Disk full');
+    }
+    disk.files.set(this.uri, bytes);
+  }
+
+  async bytes() {
+    return disk.files.get(this.uri);
+  }
+}

@@ -1,0 +1,102 @@
+import { execFileSync, execSync } from 'node:child_process';
+import { expect, test } from '@playwright/test';
+import { customer, seededCustomers } from '../__tests__/support/customers';
+import { backupOf, zipOf } from '../__tests__/support/zips';
+import { launch } from './support/app';
+
+async function openBackup(page, records) {
+  const app = await launch(page, records);
+  await app.openTab('Backup');
+  return app;
+}
+
+async function createBackup(app, file) {
+  await (await app.download('Create backup')).saveAs(file);
+  return file;
+}
+
+const unzipCustomers = file =>
+  JSON.parse(
+    execFileSync('unzip', ['-p', file, 'customers.json'], { maxBuffer: 1e8 }),
+  );
+
+test('check 10: replace restore', async ({ page, browser }, testInfo) => {
+  const records = seededCustomers(5);
+  const deviceA = await launch(page, records);
+  const cardsOnA = await deviceA.cards.allTextContents();
+  await deviceA.openTab('Backup');
+  const file = await createBackup(deviceA, testInfo.outputPath('a.zip'));
+  await expect(deviceA.text('Never')).toBeHidden();
+
+  const secondProfile = await browser.newContext();
+  const deviceB = await launch(await secondProfile.newPage());
+  await expect(deviceB.count).toHaveText('0 customers');
+  await deviceB.openTab('Backup');
+  await deviceB.pick(file);
+  await deviceB.replaceAll();
+  await expect(deviceB.text('Restored 5, skipped 0')).toBeVisible();
+  const again = await createBackup(deviceB, testInfo.outputPath('b.zip'));
+  expect(unzipCustomers(again)).toEqual(records);
+  await deviceB.openTab('Customers');
+  await expect(deviceB.cards).toHaveText(cardsOnA);
+  await secondProfile.close();
+});
+
+test('check 11: bad file', async ({ page }) => {
+  const app = await openBackup(page, [customer({ name: 'Kept' })]);
+  await app.pick(zipOf({ 'holiday.json': [] }));
+  await expect(app.text('This is not a backup from this app')).toBeVisible();
+  await page.reload();
+  await expect(app.names).toHaveText(['Kept']);
+});
+
+test('check 12: no network', async ({ page, context }) => {
+  const app = await launch(page);
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  const requests = [];
+  context.on('request', request => requests.push(request.url()));
+
+  await app.add({ Name: 'Min Park' });
+  await app.search('min');
+  await expect(app.count).toHaveText('1 of 1');
+  await app.openTab('Export');
+  expect(await (await app.download('Export')).failure()).toBeNull();
+  await app.openTab('Backup');
+  expect(await (await app.download('Create backup')).failure()).toBeNull();
+  expect(requests).toEqual([]);
+});
+
+test('10,000 records pass through the system’s unzip and zip', async ({
+  page,
+}, testInfo) => {
+  const records = seededCustomers(10_000);
+  const app = await openBackup(page, records);
+  const file = await createBackup(app, testInfo.outputPath('ours.zip'));
+  expect(unzipCustomers(file)).toEqual(records);
+
+  execSync(
+    'unzip -q ours.zip -d folder && zip -qr plain.zip folder && zip -qr -fz zip64.zip folder',
+    { cwd: testInfo.outputDir },
+  );
+  for (const name of ['plain.zip', 'zip64.zip']) {
+    await app.pick(testInfo.outputPath(name));
+    await app.replaceAll();
+    await expect(app.button('Create backup')).toBeVisible();
+    await expect(app.text('Restored 10000, skipped 0')).toBeVisible();
+  }
+  await page.reload();
+  await expect(app.count).toHaveText('10000 customers');
+});
+
+test('a double tap does not answer both of Replace all’s questions', async ({
+  page,
+}) => {
+  const app = await openBackup(page, [customer({ name: 'Kept' })]);
+  await app.pick(backupOf([customer()]));
+  await app.press('Replace all');
+  await page.getByTestId('dialog-confirm').dblclick({ delay: 50 });
+  await expect(app.button('Replace all')).toBeEnabled();
+  await page.reload();
+  await expect(app.names).toHaveText(['Kept']);
+});
