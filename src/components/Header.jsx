@@ -1,21 +1,33 @@
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { TEXT } from '../constants/text';
 import { GUTTER, HEADER_HEIGHT } from '../theme/metrics';
+import { useTextScale } from '../theme/textScale';
 import { themedStyles } from '../theme/themedStyles';
 import { AppText, Glyph } from './AppText';
 import { Touchable } from './Touchable';
 
+// Screen widths at the standard text size. Between two buttons a title shrinks
+// below the first, and gives up its place below the second.
+const ROOM_FOR_FULL_TITLE = 350;
+const ROOM_FOR_ANY_TITLE = 290;
+
 export function Header({ title, left, right }) {
   const styles = useStyles();
+  const scaledWidth = useWindowDimensions().width / useTextScale();
+  const room = right ? scaledWidth : Infinity;
   return (
     <View style={styles.row}>
       {left}
       <View style={styles.middle}>
-        {title ? (
-          <AppText role="heading" variant="title" numberOfLines={1}>
+        {room >= ROOM_FOR_ANY_TITLE && (
+          <AppText
+            role="heading"
+            variant={room < ROOM_FOR_FULL_TITLE ? 'strong' : 'title'}
+            numberOfLines={1}
+          >
             {title}
           </AppText>
-        ) : null}
+        )}
       </View>
       {right}
     </View>

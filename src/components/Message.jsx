@@ -2,11 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
+// Focusable, so that a keyboard can scroll a page that has nothing else on it.
+const ALERT = { role: 'alert', tabIndex: 0 };
+
 /** A card of centred text, with any buttons below: an empty state or a question. */
 export function Message({ title, detail, isAlert = false, children }) {
   return (
     <Card style={styles.card}>
-      <View role={isAlert ? 'alert' : undefined} style={styles.words}>
+      <View {...(isAlert && ALERT)} style={styles.words}>
         <AppText
           variant="strong"
           tone={isAlert ? 'danger' : 'ink'}

@@ -62,8 +62,8 @@ const useStyles = themedStyles(palette => ({
     borderRadius: 14,
     borderWidth: 1,
     borderColor: palette.accent,
-    backgroundColor: palette.card,
+    backgroundColor: palette.softAccent,
     boxShadow: `0 6px 18px ${palette.shadow}`,
   },
-  error: { borderColor: palette.danger },
+  error: { borderColor: palette.danger, backgroundColor: palette.card },
 }));

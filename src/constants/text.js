@@ -157,7 +157,9 @@ export const TEXT = {
     },
     refusals: limitMb => ({
       notZip: notABackup('It is not a ZIP file, or it is cut off or damaged.'),
-      notOurs: notABackup('Look for a ZIP file named customer-backup.'),
+      notOurs: notABackup(
+        'A backup’s file name starts with “customer-backup”.',
+      ),
       badManifest: notABackup('Its manifest.json is not valid UTF-8 JSON.'),
       severalManifests: notABackup(
         'It holds more than one manifest.json. Pick a single backup.',

@@ -1,11 +1,20 @@
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
 import { TEXT } from '../constants/text';
+import { useTextScale } from '../theme/textScale';
 import { themedStyles } from '../theme/themedStyles';
+
+const LABEL_SIZE = 14;
+
+// The screen width that three labels need at the standard text size.
+const LABELS_WIDTH = 260;
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
+  // Labels follow the system's text size for as long as they fit whole.
+  const { width } = useWindowDimensions();
+  const fontSize = LABEL_SIZE * Math.min(useTextScale(), width / LABELS_WIDTH);
 
   function openTab(route) {
     // The list scrolls to its top when its own tab is pressed again.
@@ -33,10 +42,11 @@ export function TabBar({ state, navigation, insets }) {
             onPress={() => openTab(route)}
           >
             <AppText
-              variant="label"
+              variant="smallStrong"
+              allowFontScaling={false}
               tone={isActive ? 'accent' : 'softInk'}
               numberOfLines={1}
-              style={styles.label}
+              style={[styles.label, { fontSize, lineHeight: 1.4 * fontSize }]}
             >
               {TEXT.tabs[route.name]}
             </AppText>
@@ -57,7 +67,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
     boxShadow: `0 -4px 16px ${palette.shadow}`,
   },
-  tab: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4, borderRadius: 16 },
+  tab: { flex: 1, borderRadius: 16 },
   active: { backgroundColor: palette.softAccent },
   label: { textAlign: 'center' },
 }));

@@ -74,7 +74,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
   },
   words: { flex: 1 },
-  phoneRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  phone: { flex: 1 },
+  phoneRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  phone: { flexShrink: 1 },
   match: { color: palette.accent, backgroundColor: palette.softAccent },
 }));

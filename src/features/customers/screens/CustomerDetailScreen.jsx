@@ -115,6 +115,6 @@ export function CustomerDetailScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   times: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 32 },
 });

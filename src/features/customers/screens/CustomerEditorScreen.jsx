@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -13,13 +13,9 @@ import { ROUTES } from '../../../constants/routes';
 import { TEXT } from '../../../constants/text';
 import { FIELDS, FIELD_LIMITS } from '../../../notebook/customer';
 import { useNotebook } from '../../../notebook/NotebookProvider';
-import { useTextScale } from '../../../theme/textScale';
 import { useCustomerForm } from '../hooks/useCustomerForm';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useFieldInView } from '../hooks/useFieldInView';
-
-// With less room than this at the standard text size, the buttons need it all.
-const NARROWEST_WITH_TITLE = 320;
 
 const ONE_LINE = {
   autoCorrect: false,
@@ -48,8 +44,6 @@ export function CustomerEditorScreen({ navigation, route }) {
   const isSaved = form.status === 'saved';
   const guard = useDiscardGuard(form.isChanged && !isSaved);
   const inView = useFieldInView();
-  const hasTitle =
-    useWindowDimensions().width / useTextScale() >= NARROWEST_WITH_TITLE;
 
   // Leaves only after the render that has lifted the guard.
   useEffect(() => {
@@ -63,10 +57,9 @@ export function CustomerEditorScreen({ navigation, route }) {
     }
   }, [isSaved, record, form.id, navigation]);
 
-  const title = record ? TEXT.editor.editTitle : TEXT.editor.newTitle;
   const header = (
     <Header
-      title={hasTitle && title}
+      title={record ? TEXT.editor.editTitle : TEXT.editor.newTitle}
       left={
         <Button
           isCompact
