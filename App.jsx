@@ -7,16 +7,15 @@ import { clearFiles } from './src/device/fileWriter';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { NotebookProvider } from './src/notebook/NotebookProvider';
 import { MAX_WIDTH } from './src/theme/metrics';
-import { usePalette } from './src/theme/palette';
+import {
+  PaletteContext,
+  usePalette,
+  useSystemPalette,
+} from './src/theme/palette';
 import { themedStyles } from './src/theme/themedStyles';
 import { FONT_FILES } from './src/theme/type';
 
 export default function App() {
-  const styles = useStyles();
-  const { isDark } = usePalette();
-  // The system font will do if ours fails to load.
-  const [hasFonts, fontError] = useFonts(FONT_FILES);
-
   // Exports and backups hold personal data. They are not deleted once shared,
   // because the receiving app may still be reading them.
   useEffect(() => {
@@ -24,15 +23,28 @@ export default function App() {
   }, []);
 
   return (
-    <NotebookProvider>
-      <SafeAreaProvider style={styles.window}>
-        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-        <View role="main" style={styles.column}>
-          {(hasFonts || fontError) && <AppNavigator />}
-          <ToastHost />
-        </View>
-      </SafeAreaProvider>
-    </NotebookProvider>
+    <PaletteContext value={useSystemPalette()}>
+      <NotebookProvider>
+        <Shell />
+      </NotebookProvider>
+    </PaletteContext>
+  );
+}
+
+function Shell() {
+  const styles = useStyles();
+  const { isDark } = usePalette();
+  // The system font will do if ours fails to load.
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+
+  return (
+    <SafeAreaProvider style={styles.window}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <View role="main" style={styles.column}>
+        {(hasFonts || fontError) && <AppNavigator />}
+        <ToastHost />
+      </View>
+    </SafeAreaProvider>
   );
 }
 

@@ -6,7 +6,11 @@ import {
 } from '../../src/notebook/catalogue';
 import { FIELDS } from '../../src/notebook/customer';
 import { highlightCard } from '../../src/notebook/search/highlight';
-import { prepareSearch, search } from '../../src/notebook/search/search';
+import {
+  prepareSearch,
+  search,
+  sieveEntry,
+} from '../../src/notebook/search/search';
 import cases from '../fixtures/cases.json';
 import { validCustomer } from '../support/arbitraries';
 import { customer, seededCustomers } from '../support/customers';
@@ -14,8 +18,21 @@ import { customer, seededCustomers } from '../support/customers';
 const entriesOf = records =>
   entriesInOrder(updateCatalogue(EMPTY_CATALOGUE, records), 'oldest');
 
+/** Searches before and after the sieve is ready, which must make no difference. */
+function searchBothWays(entries, query) {
+  const early = search(entries, query);
+  entries.forEach(sieveEntry);
+  const sieved = search(entries, query);
+  const idsOf = results => results.entries.map(entry => entry.record.id);
+  expect([sieved.isClose, idsOf(sieved)]).toEqual([
+    early.isClose,
+    idsOf(early),
+  ]);
+  return sieved;
+}
+
 function find(customers, query) {
-  const { entries, isClose } = search(
+  const { entries, isClose } = searchBothWays(
     entriesOf(customers.map(customer)),
     query,
   );
@@ -73,17 +90,33 @@ describe('matches', () => {
     const text = fc.stringMatching(/^[abAB가각나]{1,6}$/);
     const record = fc.record({ name: text, contact: text, comment: text });
     fc.assert(
-      fc.property(fc.array(record), text, (records, query) => {
-        const expected = records.filter(fields =>
-          Object.values(fields).some(value =>
-            value.toLowerCase().includes(query.toLowerCase()),
-          ),
-        );
-        expect(find(records, query).matches ?? []).toEqual(
-          expected.map(({ name }) => name),
-        );
-      }),
+      fc.property(
+        fc.array(record, { size: 'medium' }),
+        text,
+        (records, query) => {
+          const expected = records.filter(fields =>
+            Object.values(fields).some(value =>
+              value.toLowerCase().includes(query.toLowerCase()),
+            ),
+          );
+          expect(find(records, query).matches ?? []).toEqual(
+            expected.map(({ name }) => name),
+          );
+        },
+      ),
     );
+  });
+
+  test('a deleted or edited record is not found by its old text', () => {
+    const [gone, edited, kept] = ['a1', 'a2', 'a3'].map(name =>
+      customer({ name }),
+    );
+    const before = updateCatalogue(EMPTY_CATALOGUE, [gone, edited, kept]);
+    expect(searchBothWays(before.entries, 'a').entries).toHaveLength(3);
+    const after = updateCatalogue(before, [{ ...edited, name: 'b2' }, kept]);
+    expect(searchBothWays(after.entries, 'a').entries).toMatchObject([
+      { record: kept },
+    ]);
   });
 
   test('any word of any field finds its record and is highlighted', () => {
@@ -91,7 +124,7 @@ describe('matches', () => {
       fc.property(validCustomer, fc.nat(), (record, choice) => {
         const words = FIELDS.flatMap(key => record[key].trim().split(/\s+/));
         const word = words.filter(Boolean).at(choice % 5) ?? words[0];
-        const results = search(entriesOf([record]), word);
+        const results = searchBothWays(entriesOf([record]), word);
         expect(results).toMatchObject({
           isClose: false,
           entries: [{ record }],
@@ -120,6 +153,21 @@ describe('close matches', () => {
       }
     },
   );
+
+  test('a lone consonant finds exactly the records with such a syllable', () => {
+    const name = fc.stringMatching(/^[비빟빠삐삫사aé]{1,3}$/);
+    fc.assert(
+      fc.property(fc.array(name, { size: 'medium' }), names => {
+        const found = find(
+          names.map(each => ({ name: each })),
+          'ㅃ',
+        );
+        expect(found.close ?? []).toEqual(
+          names.filter(each => /[빠삐삫]/.test(each)),
+        );
+      }),
+    );
+  });
 
   test('any two syllables are found when the second is one key in', () => {
     const code = fc.integer({ min: 0, max: 11171 });

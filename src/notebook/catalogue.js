@@ -4,13 +4,15 @@ import { findSplice } from './splice';
 // Past this many changed records, sorting afresh is the quicker way.
 const FEW_CHANGES = 16;
 
-/** A record with what sort and search need. Search fills in its own two. */
+/** A record with what sort and search need. Search fills in the last four. */
 const toEntry = record => ({
   record,
   created: Date.parse(record.createdAt),
   updated: Date.parse(record.updatedAt),
   text: '',
   digits: '',
+  table: null,
+  seat: 0,
 });
 
 /** The records, their entries, and each sort order that has been asked for. */

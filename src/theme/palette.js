@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useColorScheme } from 'react-native';
 
 export const PALETTES = {
@@ -41,6 +42,10 @@ export const PALETTES = {
   },
 };
 
-/** The colours for the system's light or dark setting. */
-export const usePalette = () =>
+/** For the app's root, so that one listener follows the system's setting. */
+export const useSystemPalette = () =>
   useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
+
+export const PaletteContext = createContext(PALETTES.light);
+
+export const usePalette = () => useContext(PaletteContext);

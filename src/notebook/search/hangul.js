@@ -2,9 +2,10 @@
 const INITIALS = 'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ';
 const VOWELS = 'ㅏㅐㅑㅒㅓㅔㅕㅖㅗㅘㅙㅚㅛㅜㅝㅞㅟㅠㅡㅢㅣ';
 const FINALS = ' ㄱㄲㄳㄴㄵㄶㄷㄹㄺㄻㄼㄽㄾㄿㅀㅁㅂㅄㅅㅆㅇㅈㅊㅋㅌㅍㅎ';
-const FIRST_SYLLABLE = 0xac00;
-const PER_VOWEL = FINALS.length;
+export const FIRST_SYLLABLE = 0xac00;
+export const PER_VOWEL = FINALS.length;
 const PER_INITIAL = VOWELS.length * PER_VOWEL;
+export const SYLLABLES = INITIALS.length * PER_INITIAL;
 
 /** The letters that take two keys. Each follows its first key in its order. */
 const PAIRS = {
@@ -35,28 +36,29 @@ const pairsStartingWith = letter =>
 
 const syllableAt = index => String.fromCharCode(FIRST_SYLLABLE + index);
 
-const range = (from, count) =>
-  `[${syllableAt(from)}-${syllableAt(from + count - 1)}]`;
+const range = (index, count) => ({
+  from: syllableAt(index),
+  to: syllableAt(index + count - 1),
+  hasEveryFinal: count >= PER_VOWEL,
+});
 
 const withInitial = initial =>
   range(INITIALS.indexOf(initial) * PER_INITIAL, PER_INITIAL);
 
 /**
- * A pattern source for names with these initials, or null if the text is not
- * all consonants. A keyboard may have joined two of them: ㅄㅇ is ㅂㅅㅇ.
+ * The range of syllables for each initial, or none if the text is not all
+ * consonants. A keyboard may have joined two of them: ㅄㅇ is ㅂㅅㅇ.
  */
-export function initialsSource(text) {
+export function initialsOf(text) {
   const consonants = text.replaceAll(' ', '');
-  if (!/^[ㄱ-ㅎ]+$/.test(consonants)) {
-    return null;
-  }
-  const keys = [...consonants].flatMap(letter => [...keysOf(letter)]);
-  return keys.map(withInitial).join(' ?');
+  return /^[ㄱ-ㅎ]+$/.test(consonants)
+    ? [...consonants].flatMap(letter => [...keysOf(letter)]).map(withInitial)
+    : [];
 }
 
 /**
  * What a character may become as more keys are pressed. Each completion is
- * the `settled` text, then one syllable from the character class `next`.
+ * the `settled` text, then one syllable from the range `next`.
  */
 export function completionsOf(character) {
   if (INITIALS.includes(character)) {
@@ -83,10 +85,9 @@ export function completionsOf(character) {
     next: withInitial(keys.slice(-1)),
   };
   // Or it may be the first of a pair: 달 → 닭.
-  const paired = pairsStartingWith(final)
-    .map(pair => syllableAt(open + FINALS.indexOf(pair)))
-    .join('');
-  return paired ? [moved, { settled: '', next: `[${paired}]` }] : [moved];
+  const pairs = pairsStartingWith(final).length;
+  const paired = { settled: '', next: range(index + 1, pairs) };
+  return pairs > 0 ? [moved, paired] : [moved];
 }
 
 /** Drops the dots that a ten-key keyboard shows before a vowel is whole. */

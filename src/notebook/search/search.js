@@ -3,6 +3,7 @@ import { FIELDS } from '../customer';
 import { digitsOf } from '../phone';
 import { fold } from './fold';
 import { withoutVowelDots } from './hangul';
+import { addToSieve, createFilter } from './sieve';
 import {
   both,
   either,
@@ -15,23 +16,43 @@ import {
 // Short enough that a keystroke never waits noticeably.
 const PREPARE_SLICE_MS = 12;
 
-const preparedLists = new WeakSet();
+// One object, so that cards are not drawn again for a new empty list.
+const NO_MARKS = [];
+
+const filters = new WeakMap();
 
 // Folded text has no line breaks, so no match can span two fields.
-function prepare(entry) {
+function foldEntry(entry) {
   if (entry.text === '') {
     entry.text = FIELDS.map(field => fold(entry.record[field])).join('\n');
     entry.digits = digitsOf(entry.record.phone);
   }
 }
 
-/** Folds the records ahead of the first query, without holding up the screen. */
-export const prepareSearch = entries =>
-  forEachPaced(
-    entries.filter(entry => entry.text === ''),
-    prepare,
-    { sliceMs: PREPARE_SLICE_MS },
-  );
+export function sieveEntry(entry) {
+  if (!entry.table) {
+    addToSieve(entry, `${entry.text}\n${entry.digits}`);
+  }
+}
+
+/** Folds the records, then sieves them, without holding up the screen. */
+export async function prepareSearch(entries) {
+  const waiting = entries.filter(entry => !entry.table);
+  await forEachPaced(waiting, foldEntry, { sliceMs: PREPARE_SLICE_MS });
+  await forEachPaced(waiting, sieveEntry, { sliceMs: PREPARE_SLICE_MS });
+}
+
+// An early query does not wait for the sieve, which takes longer than folding.
+function filterOf(entries) {
+  if (!filters.has(entries)) {
+    entries.forEach(foldEntry);
+    if (!entries.every(entry => entry.table)) {
+      return term => entries.filter(term.isIn);
+    }
+    filters.set(entries, createFilter(entries));
+  }
+  return filters.get(entries);
+}
 
 /** The term for close matches, or null if it would only repeat the search. */
 function closeTerm(typed) {
@@ -63,30 +84,18 @@ function closeTerm(typed) {
 export function search(entries, query) {
   const text = fold(query).trim();
   if (text === '') {
-    return { entries, isSearch: false, isClose: false, marks: [] };
+    return { entries, isSearch: false, isClose: false, marks: NO_MARKS };
   }
-  if (!preparedLists.has(entries)) {
-    entries.forEach(prepare);
-    preparedLists.add(entries);
-  }
-  const find = (term, isClose) => {
-    const found = term ? entries.filter(term.isIn) : [];
-    return (
-      found.length > 0 && {
-        entries: found,
-        isSearch: true,
-        isClose,
-        marks: term.marks,
-      }
-    );
+  const filter = filterOf(entries);
+  const term = textTerm(text);
+  const matches = filter(term);
+  const close = matches.length === 0 && closeTerm(text);
+  const closeMatches = close ? filter(close) : [];
+  const isClose = closeMatches.length > 0;
+  return {
+    entries: isClose ? closeMatches : matches,
+    isSearch: true,
+    isClose,
+    marks: (isClose ? close : term).marks,
   };
-  return (
-    find(textTerm(text), false) ||
-    find(closeTerm(text), true) || {
-      entries: [],
-      isSearch: true,
-      isClose: false,
-      marks: [],
-    }
-  );
 }

@@ -1,56 +1,85 @@
 import { cleanPhone, digitsOf, isPhoneShaped, splitNumber } from '../phone';
-import { completionsOf, initialsSource } from './hangul';
+import { completionsOf, initialsOf } from './hangul';
+import {
+  getsThrough,
+  siftBoth,
+  siftEither,
+  siftForSyllables,
+  siftForText,
+} from './sieve';
 
 /*
- * A term is one thing to look for. `isIn(entry)` decides whether a record has
- * it, and `marks` say where, for the highlight: each is a pattern over folded
- * text, with the `field` that it is confined to, if any.
+ * A term is one thing to look for. `sift` rules entries out (see sieve.js) and
+ * `isIn(entry)` decides for the rest. `marks` are for the highlight: each is a
+ * pattern over folded text, with the `field` that it is confined to, if any.
  */
+
+export const either = (first, second) => ({
+  sift: siftEither(first.sift, second.sift),
+  isIn: entry => first.isIn(entry) || second.isIn(entry),
+  marks: [...first.marks, ...second.marks],
+});
+
+export const both = (first, second) => ({
+  sift: siftBoth(first.sift, second.sift),
+  isIn: entry => first.isIn(entry) && second.isIn(entry),
+  marks: [...first.marks, ...second.marks],
+});
 
 const escape = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
-const digitsMark = digits => ({
-  field: 'phone',
-  pattern: new RegExp([...digits].join('\\D*')),
+const oneOf = ({ from, to }) => `[${from}-${to}]`;
+
+const digitsTerm = digits => ({
+  sift: siftForText(digits),
+  isIn: entry => entry.digits.includes(digits),
+  marks: [{ field: 'phone', pattern: new RegExp([...digits].join('\\D*')) }],
 });
 
 /** The text in any field, or its digits in the phone if it is shaped like one. */
 export function textTerm(text) {
-  const mark = { pattern: new RegExp(escape(text)) };
-  const number = cleanPhone(text);
-  if (!isPhoneShaped(number)) {
-    return { isIn: entry => entry.text.includes(text), marks: [mark] };
-  }
-  const digits = digitsOf(number);
-  return {
-    isIn: entry => entry.digits.includes(digits) || entry.text.includes(text),
-    marks: [mark, digitsMark(digits)],
+  const asText = {
+    sift: siftForText(text),
+    isIn: entry => entry.text.includes(text),
+    marks: [{ pattern: new RegExp(escape(text)) }],
   };
+  const number = cleanPhone(text);
+  return isPhoneShaped(number)
+    ? either(digitsTerm(digitsOf(number)), asText)
+    : asText;
 }
 
 /** One term for each way that the word's last syllable may still change. */
 export function halfTypedTerms(word) {
   return completionsOf(word.slice(-1)).map(({ settled, next }) => {
     const stem = word.slice(0, -1) + settled;
-    const pattern = new RegExp(escape(stem) + next);
+    const pattern = new RegExp(escape(stem) + oneOf(next));
+    const sift = siftBoth(siftForText(stem), siftForSyllables(next));
+    const isSiftExact = stem === '' && next.hasEveryFinal;
     return {
-      isIn: entry => entry.text.includes(stem) && pattern.test(entry.text),
+      sift,
+      isIn: entry =>
+        isSiftExact && entry.table
+          ? getsThrough(sift, entry)
+          : entry.text.includes(stem) && pattern.test(entry.text),
       marks: [{ pattern }],
     };
   });
 }
 
-/** The Korean initials of a name. */
+/** The Korean initials of a name, which is the first line of an entry's text. */
 export function initialsTerms(text) {
-  const source = initialsSource(text);
-  if (!source) {
+  const syllables = initialsOf(text);
+  // One consonant is a half-typed syllable, and is found in any field.
+  if (syllables.length < 2) {
     return [];
   }
-  const pattern = new RegExp(source);
+  const pattern = new RegExp(syllables.map(oneOf).join(' ?'));
   return [
     {
-      isIn: ({ text: fields }) =>
-        pattern.test(fields.slice(0, fields.indexOf('\n'))),
+      sift: syllables.map(siftForSyllables).reduce(siftBoth),
+      isIn: entry =>
+        pattern.test(entry.text.slice(0, entry.text.indexOf('\n'))),
       marks: [{ field: 'name', pattern }],
     },
   ];
@@ -68,22 +97,12 @@ export function otherFormTerms(text) {
     (country && wanted.country
       ? country === wanted.country
       : country !== wanted.country);
+  const digits = digitsTerm(wanted.national);
   return [
     {
+      ...digits,
       isIn: entry =>
-        entry.digits.includes(wanted.national) &&
-        isSameNumber(splitNumber(entry.record.phone)),
-      marks: [digitsMark(wanted.national)],
+        digits.isIn(entry) && isSameNumber(splitNumber(entry.record.phone)),
     },
   ];
 }
-
-export const either = (first, second) => ({
-  isIn: entry => first.isIn(entry) || second.isIn(entry),
-  marks: [...first.marks, ...second.marks],
-});
-
-export const both = (first, second) => ({
-  isIn: entry => first.isIn(entry) && second.isIn(entry),
-  marks: [...first.marks, ...second.marks],
-});

@@ -79,11 +79,10 @@ export async function writeCustomers(storage, createId, stored, records) {
       }
       parts.push(part);
     }
-    const value = isPlain ? records : { parts: parts.map(part => part.key) };
-    await storage.setItem(
-      CUSTOMERS_KEY,
-      JSON.stringify(value).padEnd(SHORTEST_SAFE_VALUE),
-    );
+    const value = isPlain
+      ? (planned.length === 1 && planned[0].json) || JSON.stringify(records)
+      : JSON.stringify({ parts: parts.map(part => part.key) });
+    await storage.setItem(CUSTOMERS_KEY, value.padEnd(SHORTEST_SAFE_VALUE));
   } catch (error) {
     await removeAll(storage, freshKeys);
     throw error;

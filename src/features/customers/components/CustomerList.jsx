@@ -13,7 +13,9 @@ import { useKeptScroll } from '../hooks/useKeptScroll';
 import { ADD_BUTTON_CLEARANCE } from './AddButton';
 import { CustomerCard } from './CustomerCard';
 
-const keyOf = entry => entry.record.id;
+// By place, so that new results refill the cards on screen instead of building
+// new ones. A card has no state of its own.
+const keyOf = (_, index) => String(index);
 
 /**
  * The virtualised cards. It returns to its top when `viewKey` changes, and its
@@ -66,7 +68,7 @@ export function CustomerList({ ref, results, viewKey, header, empty, onOpen }) {
       ListEmptyComponent={empty}
       initialNumToRender={8}
       maxToRenderPerBatch={6}
-      windowSize={5}
+      windowSize={3}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
