@@ -41,6 +41,19 @@ export function CustomerList({ ref, results, viewKey, header, empty, onOpen }) {
       scrollTo(index < 1 ? 0 : headerHeight + (index - 0.5) * stride),
   }));
 
+  const { marks } = results;
+  const renderCard = useCallback(
+    ({ item }) => (
+      <CustomerCard
+        record={item.record}
+        marks={marks}
+        layout={layout}
+        onOpen={onOpen}
+      />
+    ),
+    [marks, layout, onOpen],
+  );
+
   // In a browser, a screen that is covered measures 0.
   const measureHeader = ({ nativeEvent }) =>
     setHeaderHeight(previous => nativeEvent.layout.height || previous);
@@ -51,14 +64,8 @@ export function CustomerList({ ref, results, viewKey, header, empty, onOpen }) {
       testID="customer-list"
       data={results.entries}
       keyExtractor={keyOf}
-      renderItem={({ item }) => (
-        <CustomerCard
-          record={item.record}
-          marks={results.marks}
-          layout={layout}
-          onOpen={onOpen}
-        />
-      )}
+      renderItem={renderCard}
+      strictMode
       getItemLayout={(_, index) => ({
         index,
         length: stride,
@@ -66,7 +73,7 @@ export function CustomerList({ ref, results, viewKey, header, empty, onOpen }) {
       })}
       ListHeaderComponent={<View onLayout={measureHeader}>{header}</View>}
       ListEmptyComponent={empty}
-      initialNumToRender={8}
+      initialNumToRender={7}
       maxToRenderPerBatch={6}
       windowSize={3}
       keyboardDismissMode="on-drag"

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Glyph } from '../../../components/AppText';
 import { charactersOf } from '../../../notebook/characters';
@@ -5,7 +6,7 @@ import { themedStyles } from '../../../theme/themedStyles';
 
 export const TILE_SIZE = 40;
 
-export function InitialTile({ name }) {
+export const InitialTile = memo(function InitialTile({ name }) {
   return (
     <View style={useStyles().tile}>
       <Glyph size={17} variant="strong" tone="accent">
@@ -13,7 +14,7 @@ export function InitialTile({ name }) {
       </Glyph>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   tile: {

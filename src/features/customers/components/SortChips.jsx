@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
@@ -5,7 +6,7 @@ import { TEXT } from '../../../constants/text';
 import { SORT_ORDERS } from '../../../notebook/sort';
 import { themedStyles } from '../../../theme/themedStyles';
 
-export function SortChips({ chosen, onChoose }) {
+export const SortChips = memo(function SortChips({ chosen, onChoose }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={TEXT.sort.label} style={styles.row}>
@@ -29,7 +30,7 @@ export function SortChips({ chosen, onChoose }) {
       })}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { showErrorToast, showToast } from '../../../components/ToastHost';
 import { useOneAtATime } from '../../../components/useOneAtATime';
 import { TEXT } from '../../../constants/text';
@@ -39,11 +39,14 @@ export function useCustomerForm(start, { onFault }) {
 
   // Other text is kept as typed: rewriting it would break a Korean syllable
   // that is being composed.
-  const changeField = (field, text) =>
-    setDraft(previous => ({
-      ...previous,
-      [field]: field === 'phone' ? limitPhone(previous.phone, text) : text,
-    }));
+  const changeField = useCallback(
+    (field, text) =>
+      setDraft(previous => ({
+        ...previous,
+        [field]: field === 'phone' ? limitPhone(previous.phone, text) : text,
+      })),
+    [],
+  );
 
   async function store() {
     const fields = tidyDraft(draft);

@@ -1,5 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -7,43 +6,27 @@ import { Dialog } from '../../../components/Dialog';
 import { Fact } from '../../../components/Fact';
 import { Header } from '../../../components/Header';
 import { Screen, ScreenBody } from '../../../components/Screen';
-import { TextField } from '../../../components/TextField';
 import { formatDateTime } from '../../../constants/dates';
 import { ROUTES } from '../../../constants/routes';
 import { TEXT } from '../../../constants/text';
-import { FIELDS, FIELD_LIMITS } from '../../../notebook/customer';
+import { FIELDS } from '../../../notebook/customer';
 import { useNotebook } from '../../../notebook/NotebookProvider';
+import { EditorField } from '../components/EditorField';
 import { useCustomerForm } from '../hooks/useCustomerForm';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
-import { useFieldInView } from '../hooks/useFieldInView';
-
-const ONE_LINE = {
-  autoCorrect: false,
-  enterKeyHint: 'next',
-  submitBehavior: 'submit',
-};
-
-const INPUT_PROPS = {
-  name: { ...ONE_LINE, autoCapitalize: 'words' },
-  phone: { ...ONE_LINE, keyboardType: 'phone-pad', maxLength: undefined },
-  contact: { ...ONE_LINE, autoCapitalize: 'none' },
-  consultation: { multiline: true },
-  comment: { multiline: true },
-};
+import { useFormFocus } from '../hooks/useFormFocus';
 
 export function CustomerEditorScreen({ navigation, route }) {
   const { records } = useNotebook();
   const [record] = useState(() =>
     records.find(({ id }) => id === route.params.id),
   );
-  const inputs = useRef({});
-  const focusField = field => inputs.current[field].focus();
+  const focus = useFormFocus();
   const form = useCustomerForm(record ?? route.params.draft, {
-    onFault: focusField,
+    onFault: focus.moveTo,
   });
   const isSaved = form.status === 'saved';
   const guard = useDiscardGuard(form.isChanged && !isSaved);
-  const inView = useFieldInView();
 
   // Leaves only after the render that has lifted the guard.
   useEffect(() => {
@@ -81,35 +64,18 @@ export function CustomerEditorScreen({ navigation, route }) {
 
   return (
     <Screen header={header}>
-      <ScreenBody {...inView.scrollProps}>
+      <ScreenBody {...focus.scrollProps}>
         <Card>
-          {FIELDS.map((field, index) => (
-            <View
+          {FIELDS.map(field => (
+            <EditorField
               key={field}
-              onLayout={({ nativeEvent }) =>
-                inView.placeField(field, nativeEvent.layout)
-              }
-            >
-              <TextField
-                ref={input => {
-                  inputs.current[field] = input;
-                }}
-                label={TEXT.fields[field]}
-                placeholder={TEXT.editor.placeholders[field]}
-                value={form.draft[field]}
-                limit={FIELD_LIMITS[field]}
-                error={form.errors[field]}
-                autoFocus={field === 'name' && !record}
-                onChangeText={text => form.changeField(field, text)}
-                onFocus={() => inView.followField(field)}
-                onSubmitEditing={
-                  INPUT_PROPS[field].multiline
-                    ? undefined
-                    : () => focusField(FIELDS[index + 1])
-                }
-                {...INPUT_PROPS[field]}
-              />
-            </View>
+              field={field}
+              focus={focus}
+              value={form.draft[field]}
+              error={form.errors[field] ?? null}
+              autoFocus={field === 'name' && !record}
+              onChange={form.changeField}
+            />
           ))}
           <Fact
             label={TEXT.fields.createdAt}

@@ -18,7 +18,8 @@ import { useRevealAdded } from '../hooks/useRevealAdded';
 
 export function CustomerListScreen({ navigation, route }) {
   const notebook = useNotebook();
-  const { entries, query, results, setQuery, settings } = notebook;
+  const { entries, query, results, setQuery, settings, changeSettings } =
+    notebook;
   const searchBar = useRef(null);
   const list = useRef(null);
 
@@ -34,10 +35,13 @@ export function CustomerListScreen({ navigation, route }) {
       draft: draftFromQuery(entries, searchBar.current.text),
     });
 
-  const chooseSort = sortOrder =>
-    notebook
-      .changeSettings({ sortOrder })
-      .catch(() => showErrorToast(TEXT.sort.failed, TEXT.storage.writeHint));
+  const chooseSort = useCallback(
+    sortOrder =>
+      changeSettings({ sortOrder }).catch(() =>
+        showErrorToast(TEXT.sort.failed, TEXT.storage.writeHint),
+      ),
+    [changeSettings],
+  );
 
   const header = <Header title={TEXT.tabs.customers} />;
 
