@@ -105,6 +105,19 @@ test('the list keeps its place behind a customer’s page', async ({ page }) => 
   await expect(app.text('Guest 0')).toBeInViewport();
 });
 
+test('results return the list to its top, and the search keeps the focus', async ({
+  page,
+}) => {
+  const app = await launch(page, seededCustomers(200));
+  await app.cards.first().hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(app.count).not.toBeInViewport();
+  await app.search('예약');
+  await expect(app.count).toBeInViewport();
+  await page.waitForTimeout(300);
+  await expect(app.field('Search customers')).toBeFocused();
+});
+
 test('reloading a changed form asks first', async ({ page }) => {
   const app = await launch(page);
   await app.press('Add customer');

@@ -54,13 +54,19 @@ test('the count line says when matches are only close', async () => {
   expect(cardNames()).toEqual(['김미영', '김민지']);
 });
 
-test.each([0, 1])('with no match, Clear search %i shows all', async index => {
+test('with no match it says so', async () => {
   await launchWithCases();
   await searchFor('perm 99', '0 of 7');
   expect(screen.getByText("No records match 'perm 99'")).toBeVisible();
-  await fireEvent.press(
-    screen.getAllByRole('button', { name: 'Clear search' })[index],
-  );
+});
+
+test.each([
+  ['perm', '1 of 7'],
+  ['perm 99', '0 of 7'],
+])('Clear search after %s shows all', async (query, count) => {
+  await launchWithCases();
+  await searchFor(query, count);
+  await press('Clear search');
   await expectCount('7 customers');
   expect(field('Search customers')).toHaveDisplayValue('');
 });

@@ -6,7 +6,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../../theme/metrics';
 import { CARD_GAP, useCardLayout } from '../hooks/useCardLayout';
 import { useKeptScroll } from '../hooks/useKeptScroll';
@@ -76,7 +76,8 @@ export function CustomerList({ ref, results, viewKey, header, empty, onOpen }) {
       initialNumToRender={7}
       maxToRenderPerBatch={6}
       windowSize={3}
-      keyboardDismissMode="on-drag"
+      // Not keyboardDismissMode: in a browser that fires on our own scrolls too.
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...keptScroll}

@@ -10,11 +10,14 @@ import { themedStyles } from '../../../theme/themedStyles';
 const PAUSE_MS = 200;
 const LONGEST_QUERY = 200;
 
+// Spares a screen reader or a keyboard two buttons of the same name.
+const TOUCH_ONLY = { 'aria-hidden': true, accessible: false, tabIndex: -1 };
+
 /**
  * Keeps keystrokes to itself and calls `onSettle` when typing pauses. Its ref
  * has `text`, which may be ahead of the settled `query`.
  */
-export function SearchBar({ ref, query, onSettle }) {
+export function SearchBar({ ref, query, isClearOfferedBelow, onSettle }) {
   const styles = useStyles();
   const [text, setText] = useState(query);
   const [hasFocus, setHasFocus] = useState(false);
@@ -61,6 +64,7 @@ export function SearchBar({ ref, query, onSettle }) {
       {text !== '' && (
         <Touchable
           aria-label={TEXT.list.clearSearch}
+          {...(isClearOfferedBelow && TOUCH_ONLY)}
           style={styles.clear}
           onPress={clearSearch}
         >

@@ -1,4 +1,5 @@
 import { useCallback, useRef } from 'react';
+import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Header } from '../../../components/Header';
 import { Message } from '../../../components/Message';
@@ -26,7 +27,10 @@ export function CustomerListScreen({ navigation, route }) {
   useRevealAdded(list, route.params?.addedId);
 
   const openCustomer = useCallback(
-    id => navigation.navigate(ROUTES.detail, { id }),
+    id => {
+      Keyboard.dismiss();
+      navigation.navigate(ROUTES.detail, { id });
+    },
     [navigation],
   );
 
@@ -57,7 +61,12 @@ export function CustomerListScreen({ navigation, route }) {
 
   return (
     <Screen header={header}>
-      <SearchBar ref={searchBar} query={query} onSettle={setQuery} />
+      <SearchBar
+        ref={searchBar}
+        query={query}
+        isClearOfferedBelow={results.isSearch && results.entries.length === 0}
+        onSettle={setQuery}
+      />
       <CustomerList
         ref={list}
         results={results}
