@@ -42,9 +42,12 @@ describe('the file writer', () => {
     expect(disk.files.size).toBe(0);
   });
 
-  test('a failed write leaves no part of a file', async () => {
-    disk.isFull = true;
-    await expect(writeFile('a.zip', BYTES)).rejects.toThrow('Disk full');
+  test.each([
+    ['error', 'Disk full'],
+    ['short', 'only partly written'],
+  ])('a failed write (%s) leaves no part of a file', async (fault, message) => {
+    disk.fault = fault;
+    await expect(writeFile('a.zip', BYTES)).rejects.toThrow(message);
     expect(disk.files.size).toBe(0);
   });
 });

@@ -4,7 +4,7 @@ export const disk = {
     Object.assign(disk, {
       files: new Map(),
       folders: new Set(),
-      isFull: false,
+      fault: null,
     });
   },
 };
@@ -47,10 +47,16 @@ export class File extends Entry {
   async write(bytes) {
     disk.files.set(this.uri, bytes.slice(0, 1));
     await new Promise(setImmediate);
-    if (disk.isFull) {
+    if (disk.fault === 'error') {
       throw new Error('Disk full');
     }
-    disk.files.set(this.uri, bytes);
+    if (disk.fault !== 'short') {
+      disk.files.set(this.uri, bytes);
+    }
+  }
+
+  get size() {
+    return disk.files.get(this.uri).length;
   }
 
   async bytes() {

@@ -13,6 +13,10 @@ export async function writeFile(name, bytes) {
   try {
     const file = new File(folder, name);
     await file.write(bytes);
+    // Android writes once, which stops short without an error if the disk fills.
+    if (file.size !== bytes.length) {
+      throw new Error('The file was only partly written');
+    }
     return file.uri;
   } catch (error) {
     folder.delete();
