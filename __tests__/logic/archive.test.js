@@ -97,6 +97,16 @@ describe('as people save it again', () => {
     expect(outcomeOf(zip)).toEqual(records);
   });
 
+  test('with times as a database writes them', () => {
+    const record = customer({ createdAt: '2026-11-01T18:30:00+09:00' });
+    const respelt = {
+      ...record,
+      createdAt: '2026-11-01 18:30:00+09:00',
+      updatedAt: '2026-11-01T18:30:00+0900',
+    };
+    expect(outcomeOf(backupOf([respelt]))).toEqual([record]);
+  });
+
   test('with a byte-order mark and CRLF', () => {
     const text = `\ufeff${json.replaceAll('\n', '\r\n')}`;
     expect(outcomeOf(withCustomers(strToU8(text)))).toEqual(records);

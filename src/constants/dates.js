@@ -30,6 +30,12 @@ export function toTimestamp(date) {
   return `${clock.slice(0, -1)}${offset < 0 ? '-' : '+'}${hours}:${minutes}`;
 }
 
+/** Respells `… 09:00:00+0900`, as other tools write it, in the form stored. */
+export const respellTimestamp = value =>
+  typeof value === 'string'
+    ? value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
+    : value;
+
 const TIMESTAMP =
   /^(\d{4})-(\d\d)-(\d\d)T\d\d:\d\d(?::\d\d(?:\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/;
 

@@ -1,4 +1,4 @@
-import { isTimestamp, toTimestamp } from '../constants/dates';
+import { isTimestamp, respellTimestamp, toTimestamp } from '../constants/dates';
 import { TEXT } from '../constants/text';
 
 /** In UTF-16 units, as a text input's maxLength counts. */
@@ -46,7 +46,9 @@ const UUID_V4 =
  * are dropped, and a missing optional field is empty.
  */
 export function readCustomer(value) {
-  const { id, createdAt, updatedAt } = value ?? {};
+  const id = value?.id;
+  const createdAt = respellTimestamp(value?.createdAt);
+  const updatedAt = respellTimestamp(value?.updatedAt);
   const fields = mapFields(field => value?.[field] ?? '');
   const isValid =
     typeof id === 'string' &&
