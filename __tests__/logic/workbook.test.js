@@ -63,6 +63,7 @@ test('headings are bold, notes wrap, and blank cells keep their borders', async 
     wrapText: true,
     vertical: 'top',
   });
+  expect(sheet.getCell('C2').alignment.vertical).toBe('middle');
   expect(sheet.getCell('G2').value).toBeNull();
 });
 

@@ -21,6 +21,8 @@ const BEYOND_LATIN = /[\u0530-\uffff]/;
 /** The most that one row holds, and a continued row: three of those fill a page. */
 const ROW_LINES = 24;
 const PIECE_LINES = 18;
+
+/** In a row of up to this many lines, the notes are centred like the rest. */
 const SHORT_ROW_LINES = 2;
 
 const BOXES = Object.fromEntries(

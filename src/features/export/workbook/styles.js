@@ -1,7 +1,6 @@
 import { SHEET_COLOURS } from '../../../theme/sheetColours';
 import { LOOKS, NORMAL_SIZE } from './columns';
 
-const HEADING_SIZE = 10;
 const FIRST_CUSTOM_FORMAT = 164;
 
 /** Every cell style, by its tag. */
@@ -18,31 +17,28 @@ function addStyle(style) {
   return tag;
 }
 
-const tagsOf = change =>
+// Centring lines small text up with large, and keeps both off the borders.
+const tagsOf = ({ note = {}, others = {} }) =>
   Object.fromEntries(
     Object.entries(LOOKS).map(([name, look]) => [
       name,
-      addStyle({ ...look, vertical: 'top', ...change(name) }),
+      addStyle({
+        ...look,
+        vertical: 'center',
+        ...(name === 'note' ? note : others),
+      }),
     ]),
   );
 
-const repeatedInGrey = look => ({ isGrey: look !== 'note' });
+const HEADING = { size: 10, fit: 'shrink', format: 'General', isHeading: true };
+const FROM_TOP = { vertical: 'top' };
 
-/**
- * Tags by kind of row, then by look. A short row is centred, which lines up its
- * small and large text and keeps both off the borders.
- */
+/** Tags by kind of row, then by look. */
 export const STYLE_TAGS = {
-  heading: tagsOf(() => ({
-    size: HEADING_SIZE,
-    vertical: 'center',
-    fit: 'shrink',
-    format: 'General',
-    isHeading: true,
-  })),
-  short: tagsOf(() => ({ vertical: 'center' })),
-  tall: tagsOf(() => ({})),
-  continued: tagsOf(repeatedInGrey),
+  heading: tagsOf({ note: HEADING, others: HEADING }),
+  short: tagsOf({}),
+  tall: tagsOf({ note: FROM_TOP }),
+  continued: tagsOf({ note: FROM_TOP, others: { isGrey: true } }),
 };
 
 const colour = (element, rgb) => `<${element} rgb="FF${rgb.slice(1)}"/>`;
