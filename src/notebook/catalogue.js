@@ -19,12 +19,12 @@ const toEntry = record => ({
 export const EMPTY_CATALOGUE = { records: [], entries: [], orders: {} };
 
 /** The catalogue of `records`, keeping the work done for unchanged ones. */
-export function updateCatalogue(catalogue, records) {
+export function updateCatalogue(
+  catalogue,
+  records,
+  { start, previousEnd, nextEnd } = findSplice(catalogue.records, records),
+) {
   const { entries } = catalogue;
-  const { start, previousEnd, nextEnd } = findSplice(
-    catalogue.records,
-    records,
-  );
   const removed = entries.slice(start, previousEnd);
   const added = records.slice(start, nextEnd).map(toEntry);
   const orders = {};

@@ -110,10 +110,14 @@ export function createFilter(entries) {
     const found = new Array(entries.length);
     groups.forEach(({ listed, positions }, table) => {
       let bits = sift(table) & listed;
-      for (let seat = 0; bits !== 0; seat++, bits >>= 1) {
-        if (bits & 1 && isIn(entries[positions[seat]])) {
-          found[positions[seat]] = entries[positions[seat]];
+      while (bits !== 0) {
+        const seat = 31 - Math.clz32(bits);
+        const position = positions[seat];
+        const entry = entries[position];
+        if (isIn(entry)) {
+          found[position] = entry;
         }
+        bits ^= 1 << seat;
       }
     });
     return found.filter(Boolean);

@@ -20,10 +20,10 @@ function checkRecords(records) {
   return records;
 }
 
-/** A stored notebook: its records, and how they are divided into parts. */
-export const NOTHING_STORED = { records: [], parts: [] };
-
-/** Null if no value is stored. Rejects unless every record could be read. */
+/**
+ * The `records` and their `parts`, or null if no value is stored. Rejects
+ * unless every record could be read.
+ */
 export async function readCustomers(storage) {
   const json = await storage.getItem(CUSTOMERS_KEY);
   if (json === null) {
@@ -60,13 +60,18 @@ function removeUnused(storage, keys, parts) {
 }
 
 /**
- * Stores `records` in place of `stored`. Changed parts go under fresh keys and
+ * Stores `records` and gives their parts. Changed parts go under fresh keys and
  * one write of the customers key commits them, so a failure or a crash at any
  * point leaves the old notebook or the new one.
  */
-export async function writeCustomers(storage, createId, stored, records) {
-  const previous = stored.parts.length > 0 ? stored.records : [];
-  const planned = planParts(stored.parts, previous, records);
+export async function writeCustomers(
+  storage,
+  createId,
+  oldParts,
+  records,
+  splice,
+) {
+  const planned = planParts(oldParts, records, splice);
   const isPlain = fitsOneValue(planned);
   const parts = [];
   const freshKeys = [];
@@ -87,14 +92,14 @@ export async function writeCustomers(storage, createId, stored, records) {
     await removeAll(storage, freshKeys);
     throw error;
   }
-  const oldKeys = stored.parts.map(part => part.key);
+  const oldKeys = oldParts.map(part => part.key);
   await removeUnused(storage, oldKeys, parts);
-  return { records, parts };
+  return parts;
 }
 
 /** Removes the parts that an interrupted save left. Only after a clean read. */
-export async function sweepParts(storage, stored) {
+export async function sweepParts(storage, parts) {
   const keys = await storage.getAllKeys();
   const partKeys = keys.filter(key => key.startsWith(PART_PREFIX));
-  await removeUnused(storage, partKeys, stored.parts);
+  await removeUnused(storage, partKeys, parts);
 }

@@ -1,10 +1,6 @@
 import { EMPTY_CATALOGUE, updateCatalogue } from '../catalogue';
-import {
-  NOTHING_STORED,
-  readCustomers,
-  sweepParts,
-  writeCustomers,
-} from './customerStore';
+import { findSplice } from '../splice';
+import { readCustomers, sweepParts, writeCustomers } from './customerStore';
 import {
   DEFAULT_SETTINGS,
   SCHEMA_VERSION,
@@ -30,7 +26,7 @@ export function createNotebook({ storage, createId }) {
     catalogue: EMPTY_CATALOGUE,
     settings: DEFAULT_SETTINGS,
   };
-  let stored = NOTHING_STORED;
+  let parts = [];
   let queue = Promise.resolve();
   const listeners = new Set();
 
@@ -39,9 +35,8 @@ export function createNotebook({ storage, createId }) {
     listeners.forEach(listener => listener());
   }
 
-  function publishStored(next) {
-    stored = next;
-    const catalogue = updateCatalogue(state.catalogue, next.records);
+  function publishRecords(records, splice) {
+    const catalogue = updateCatalogue(state.catalogue, records, splice);
     publish({ status: 'ready', problem: null, catalogue });
   }
 
@@ -73,7 +68,9 @@ export function createNotebook({ storage, createId }) {
   }
 
   async function saveRecords(records) {
-    publishStored(await writeCustomers(storage, createId, stored, records));
+    const splice = findSplice(state.catalogue.records, records);
+    parts = await writeCustomers(storage, createId, parts, records, splice);
+    publishRecords(records, splice);
     await noteSavedCustomers();
   }
 
@@ -87,7 +84,8 @@ export function createNotebook({ storage, createId }) {
     if (customers === null && settings.hasSavedCustomers) {
       throw failure('damaged');
     }
-    publishStored(customers ?? NOTHING_STORED);
+    parts = customers?.parts ?? [];
+    publishRecords(customers?.records ?? []);
   }
 
   // Never retried: iOS forgets a key after a failed read, and would then
@@ -99,7 +97,7 @@ export function createNotebook({ storage, createId }) {
       publish({ status: 'unreadable', problem: error.problem ?? 'damaged' });
       return;
     }
-    await sweepParts(storage, stored).catch(ignore);
+    await sweepParts(storage, parts).catch(ignore);
   }
 
   return {
@@ -111,7 +109,7 @@ export function createNotebook({ storage, createId }) {
     },
     /** `change` gets the current records and returns the next, as a new array. */
     changeRecords: change =>
-      whenReady(() => saveRecords(change(stored.records))),
+      whenReady(() => saveRecords(change(state.catalogue.records))),
     changeSettings: changes => whenReady(() => saveSettings(changes)),
     replaceAll: records =>
       enqueue(() =>

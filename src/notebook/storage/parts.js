@@ -1,5 +1,3 @@
-import { findSplice } from '../splice';
-
 /**
  * In characters, so 750 KB of Hangul. Android writes a value of over 1 or 2 MB
  * without an error and can never read it back.
@@ -30,11 +28,13 @@ function pack(records) {
 const toPart = (count, json) => ({ count, length: json.length, json });
 
 /**
- * The parts that hold `next`, given the `parts` that hold `previous`. Parts
- * that the change does not touch are kept; new ones carry their `json`.
+ * The parts that hold `records`, given the `parts` from before the splice.
+ * Parts that it does not touch are kept; new ones carry their `json`.
  */
-export function planParts(parts, previous, next) {
-  const { start, previousEnd } = findSplice(previous, next);
+export function planParts(parts, records, { start, previousEnd, nextEnd }) {
+  if (parts.length === 0) {
+    return pack(records);
+  }
   // An appended record belongs to the last part.
   let first = 0;
   let from = 0;
@@ -46,7 +46,7 @@ export function planParts(parts, previous, next) {
   while (after < parts.length && (after === first || until < previousEnd)) {
     until += parts[after++].count;
   }
-  const touched = next.slice(from, until + next.length - previous.length);
+  const touched = records.slice(from, until + nextEnd - previousEnd);
   return [...parts.slice(0, first), ...pack(touched), ...parts.slice(after)];
 }
 
