@@ -1,12 +1,12 @@
 import { Zip, ZipDeflate, strFromU8, strToU8, unzipSync } from 'fflate';
-import { forEachPaced } from '../../../device/pacing';
+import { breathe, forEachPaced } from '../../../device/pacing';
 import { finishRows, finishSheetEnd, finishSheetStart } from './pageSetup';
 import { buildStyles } from './styles';
 
 const SHEET = 'xl/worksheets/sheet1.xml';
 const STYLES = 'xl/styles.xml';
 
-const CHUNK_BYTES = 32_768;
+const CHUNK_BYTES = 16_384;
 
 // Deflating is most of an export's time, so it gets the quickest setting.
 const DEFLATE = { level: 1, mem: 4 };
@@ -61,6 +61,7 @@ export async function finishWorkbook(plain, { count, now, sliceMs, onShare }) {
     throw new Error('xlsx wrote a workbook without its sheet or styles');
   }
   files[STYLES] = strToU8(buildStyles(strFromU8(files[STYLES])));
+  await breathe();
 
   const output = [];
   const zip = new Zip((error, bytes) => {
