@@ -90,6 +90,6 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
   },
   focused: { borderColor: palette.accent },
-  input: { flex: 1, minWidth: 0, minHeight: 52, paddingLeft: 20 },
+  input: { flex: 1, minWidth: 0, minHeight: 52, paddingLeft: 16 },
   clear: { alignItems: 'center' },
 }));
