@@ -77,11 +77,15 @@ function toRuns(text, ranges, focus, room) {
 export function highlightCard(record, marks, room) {
   const name = findRanges(record, 'name', marks);
   const phone = findRanges(record, 'phone', marks);
+  const consultation = findRanges(record, 'consultation', marks);
   const shownMarks = [...name, ...phone].map(range => range.mark);
 
   const noteWithHiddenMatch = () => {
     for (const field of ['consultation', 'contact', 'comment']) {
-      const ranges = findRanges(record, field, marks);
+      const ranges =
+        field === 'consultation'
+          ? consultation
+          : findRanges(record, field, marks);
       const hidden = ranges.find(range => !shownMarks.includes(range.mark));
       if (hidden) {
         return toRuns(record[field], ranges, hidden, room);
@@ -89,12 +93,10 @@ export function highlightCard(record, marks, room) {
     }
     return null;
   };
-  const firstNoteLine = () =>
-    toRuns(record.consultation, findRanges(record, 'consultation', marks));
 
   return {
     name: toRuns(record.name, name, name[0], room),
     phone: toRuns(record.phone, phone),
-    note: noteWithHiddenMatch() ?? firstNoteLine(),
+    note: noteWithHiddenMatch() ?? toRuns(record.consultation, consultation),
   };
 }
