@@ -18,8 +18,11 @@ export const cleanPhone = text =>
 
 export const digitsOf = text => text.replace(/\D/g, '');
 
-export const isPhoneShaped = text =>
-  /\d/.test(text) && !/[^\d+\-(). ]/.test(text);
+/** The cleaned text if it is shaped like a phone number, or else null. */
+export function asPhoneNumber(text) {
+  const number = cleanPhone(text);
+  return /\d/.test(number) && !/[^\d+\-(). ]/.test(number) ? number : null;
+}
 
 /** What a dialer takes: digits, after a + if the number starts with one. */
 export const dialable = phone =>

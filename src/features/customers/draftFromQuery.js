@@ -1,5 +1,5 @@
 import { FIELD_LIMITS } from '../../notebook/customer';
-import { cleanPhone, isPhoneShaped } from '../../notebook/phone';
+import { asPhoneNumber } from '../../notebook/phone';
 import { search } from '../../notebook/search/search';
 
 /**
@@ -13,8 +13,8 @@ export function draftFromQuery(entries, query) {
   if (!results.isSearch || hasMatch || isInitials) {
     return {};
   }
-  const number = cleanPhone(query);
-  if (isPhoneShaped(number)) {
+  const number = asPhoneNumber(query);
+  if (number) {
     const phone = number.replace(/[(). ]+/g, ' ').trim();
     return { phone: phone.slice(0, FIELD_LIMITS.phone) };
   }

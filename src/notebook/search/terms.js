@@ -1,4 +1,4 @@
-import { cleanPhone, digitsOf, isPhoneShaped, splitNumber } from '../phone';
+import { asPhoneNumber, digitsOf, splitNumber } from '../phone';
 import { completionsOf, initialsOf } from './hangul';
 import {
   getsThrough,
@@ -43,10 +43,8 @@ export function textTerm(text) {
     isIn: entry => entry.text.includes(text),
     marks: [{ pattern: new RegExp(escape(text)) }],
   };
-  const number = cleanPhone(text);
-  return isPhoneShaped(number)
-    ? either(digitsTerm(digitsOf(number)), asText)
-    : asText;
+  const number = asPhoneNumber(text);
+  return number ? either(digitsTerm(digitsOf(number)), asText) : asText;
 }
 
 /** One term for each way that the word's last syllable may still change. */
@@ -87,8 +85,8 @@ export function initialsTerms(text) {
 
 /** The same number in its national or international form. */
 export function otherFormTerms(text) {
-  const number = cleanPhone(text);
-  const wanted = isPhoneShaped(number) && splitNumber(number);
+  const number = asPhoneNumber(text);
+  const wanted = number && splitNumber(number);
   if (!wanted?.national) {
     return [];
   }
