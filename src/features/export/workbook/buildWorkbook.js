@@ -4,7 +4,7 @@ import { finishWorkbook } from './finish';
 import { layOutRecord } from './rowLayout';
 import { addRow, startSheet, writeCells } from './writeCells';
 
-// With the last step of a slice on top, still well under 100 ms between pauses.
+// Leaves room for a slice's last step within the 100 ms allowed between pauses.
 const SLICE_MS = 35;
 
 // The share of the time that has passed after each stage.

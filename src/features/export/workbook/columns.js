@@ -2,7 +2,7 @@ import { TEXT } from '../../../constants/text';
 
 /**
  * Column widths count digits of the workbook's Normal font. With a small one,
- * the page needs less shrinking and notes print at about 8.5 pt.
+ * the page needs less shrinking and notes print at over 8 pt.
  */
 export const NORMAL_SIZE = 9;
 const LARGE_SIZE = 11;
